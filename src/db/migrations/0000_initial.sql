@@ -9,10 +9,15 @@ CREATE TABLE `download` (
 	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`contentKey` text NOT NULL,
 	`video` text NOT NULL,
+	`source` text NOT NULL,
+	`serverId` integer NOT NULL,
 	`state` text NOT NULL,
+	`priority` integer DEFAULT 0 NOT NULL,
 	`bytesDone` integer NOT NULL,
 	`bytesTotal` integer NOT NULL,
 	`localPath` text NOT NULL,
+	`subtitles` text,
+	`isArtworkPinned` integer DEFAULT false NOT NULL,
 	`error` text,
 	`createdAt` integer NOT NULL
 );

@@ -1,0 +1,1 @@
+"""Optional home server that synchronises watch progress between Homereel devices."""

@@ -1,0 +1,1 @@
+"""Device secrets, access tokens and request authentication."""

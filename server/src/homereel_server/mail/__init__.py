@@ -1,0 +1,1 @@
+"""E-mail to the owner of the server."""

@@ -1,0 +1,1 @@
+"""Single-use pairing codes and their redemption."""

@@ -1,0 +1,1 @@
+"""Watch progress: push, conflict resolution and pull from a cursor."""

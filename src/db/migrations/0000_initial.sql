@@ -145,4 +145,10 @@ CREATE TABLE `share` (
 	FOREIGN KEY (`serverId`) REFERENCES `server`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
-CREATE UNIQUE INDEX `share_server_name` ON `share` (`serverId`,`name`);
+CREATE UNIQUE INDEX `share_server_name` ON `share` (`serverId`,`name`);--> statement-breakpoint
+CREATE TABLE `sync_pairing` (
+	`deviceId` text PRIMARY KEY NOT NULL,
+	`serverUrl` text NOT NULL,
+	`cursor` integer NOT NULL,
+	`lastSyncAt` integer
+);

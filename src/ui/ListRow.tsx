@@ -1,0 +1,145 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, Switch, View } from 'react-native';
+import { haptics } from './haptics';
+import { Icon, type IconName } from './Icon';
+import { IconTile, type Tone } from './IconTile';
+import { Text } from './Text';
+import { useColors } from './theme';
+import { mediaColors, spacing } from './tokens';
+import { Touchable } from './Touchable';
+
+interface RowContentProps {
+  title: string;
+  /** Wraps. */
+  hint?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** Secondary text at the end of the row. */
+  value?: string;
+  trailing?: ReactNode;
+}
+
+function RowContent({ title, hint, icon, tone, value, trailing }: RowContentProps): ReactElement {
+  return (
+    <>
+      {icon && <IconTile icon={icon} tone={tone} />}
+      <View style={styles.text}>
+        <Text variant="label" color={tone === 'danger' ? 'danger' : 'text'}>
+          {title}
+        </Text>
+        {hint ? (
+          <Text variant="detail" color="secondaryText">
+            {hint}
+          </Text>
+        ) : null}
+      </View>
+      {value !== undefined && (
+        <Text color="secondaryText" hasTabularDigits style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {trailing}
+    </>
+  );
+}
+
+interface ListRowProps extends RowContentProps {
+  onPress?(): void;
+  /** Shows a chevron: the row opens another screen. */
+  isLink?: boolean;
+  isDisabled?: boolean;
+}
+
+/** A row of a `Section`. */
+export function ListRow({ onPress, isLink, isDisabled, ...content }: ListRowProps): ReactElement {
+  if (!onPress)
+    return (
+      <View style={styles.row}>
+        <RowContent {...content} />
+      </View>
+    );
+  return (
+    <Touchable
+      label={[content.title, content.value].filter(Boolean).join(', ')}
+      accessibilityHint={content.hint}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      <RowContent {...content} />
+      {isLink && <Icon name="chevron-forward" size={17} color="secondaryText" />}
+    </Touchable>
+  );
+}
+
+interface ToggleRowProps extends RowContentProps {
+  isOn: boolean;
+  onChange(isOn: boolean): void;
+  isDisabled?: boolean;
+}
+
+export function SwitchRow({
+  isOn,
+  onChange,
+  isDisabled,
+  ...content
+}: ToggleRowProps): ReactElement {
+  const colors = useColors();
+  return (
+    <View style={styles.row}>
+      <RowContent {...content} />
+      <Switch
+        aria-label={content.title}
+        value={isOn}
+        disabled={isDisabled}
+        onValueChange={onChange}
+        trackColor={{ true: colors.accent, false: colors.switchTrack }}
+        ios_backgroundColor={colors.switchTrack}
+        thumbColor={mediaColors.text}
+      />
+    </View>
+  );
+}
+
+export function CheckboxRow({
+  isOn,
+  onChange,
+  isDisabled,
+  ...content
+}: ToggleRowProps): ReactElement {
+  function toggleSelection(): void {
+    haptics.signalSelection();
+    onChange(!isOn);
+  }
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isOn}
+      label={content.title}
+      accessibilityHint={content.hint}
+      disabled={isDisabled}
+      onPress={toggleSelection}
+      style={styles.row}
+    >
+      <RowContent {...content} />
+      <Icon
+        name={isOn ? 'checkmark-circle' : 'ellipse-outline'}
+        size={26}
+        color={isOn ? 'accentText' : 'secondaryText'}
+      />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  text: { flex: 1, gap: 1 },
+  value: { maxWidth: '45%', textAlign: 'right' },
+});

@@ -1,0 +1,83 @@
+import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { createStylesHook } from './theme';
+import { durationsMs } from './tokens';
+
+export interface OverlayProps {
+  isOpen: boolean;
+  /** The user asked to close it: by the scrim, a drag or Android's back button. */
+  onClose(): void;
+  /** It has left the screen. iOS cannot present another modal any earlier. */
+  onDismissed?(): void;
+}
+
+interface OverlayContentProps extends OverlayProps {
+  alignment: 'flex-end' | 'center';
+  /** `progress` runs from 0, hidden, to 1, shown. */
+  children(progress: SharedValue<number>): ReactNode;
+}
+
+/** The modal, scrim and transition that sheets and dialogs share. */
+export function Overlay({
+  isOpen,
+  onClose,
+  onDismissed,
+  alignment,
+  children,
+}: OverlayContentProps): ReactElement | null {
+  const styles = useStyles();
+  const progress = useSharedValue(0);
+  const [phase, setPhase] = useState<'initial' | 'mounted' | 'dismissed'>('initial');
+  if (isOpen && phase !== 'mounted') setPhase('mounted');
+
+  useEffect(() => {
+    if (phase !== 'mounted') return;
+    progress.set(
+      withTiming(isOpen ? 1 : 0, { duration: isOpen ? durationsMs.slow : durationsMs.fast }),
+    );
+    if (isOpen) return;
+    const timer = setTimeout(() => setPhase('dismissed'), durationsMs.fast);
+    return () => clearTimeout(timer);
+  }, [isOpen, phase, progress]);
+
+  const reportDismissal = useEffectEvent(() => onDismissed?.());
+  useEffect(() => {
+    if (phase === 'dismissed') reportDismissal();
+  }, [phase]);
+
+  const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+
+  if (phase !== 'mounted') return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={styles.root}>
+        <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}>
+          <Pressable role="button" aria-label="Dismiss" style={styles.root} onPress={onClose} />
+        </Animated.View>
+        <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+          <View style={[styles.frame, { justifyContent: alignment }]}>{children(progress)}</View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  root: { flex: 1 },
+  scrim: { backgroundColor: colors.scrim },
+  frame: { flex: 1, pointerEvents: 'box-none' },
+}));

@@ -1,0 +1,89 @@
+import { Fragment, useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import Animated, { FadeInUp } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
+import { create } from 'zustand';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { createStylesHook } from './theme';
+import { durationsMs, FLOATING_SHADOW, GUTTER, MAX_READING_WIDTH, radii, spacing } from './tokens';
+
+const TOAST_DURATION_MS = { success: 2600, error: 5000 };
+
+interface Toast {
+  message: string;
+  tone: keyof typeof TOAST_DURATION_MS;
+}
+
+const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+
+// On iOS a native modal, such as the player, covers the root view.
+const ToastLayer = Platform.OS === 'ios' ? FullWindowOverlay : Fragment;
+
+export function showToast(message: string, tone: Toast['tone'] = 'success'): void {
+  useToastStore.setState({ toast: { message, tone } });
+}
+
+export function ToastHost(): ReactElement | null {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const toast = useToastStore((state) => state.toast);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(
+      () => useToastStore.setState({ toast: null }),
+      TOAST_DURATION_MS[toast.tone],
+    );
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (!toast) return null;
+  const isError = toast.tone === 'error';
+  return (
+    <ToastLayer>
+      <View style={[styles.frame, { top: top + spacing.sm }]}>
+        <Animated.View
+          role="alert"
+          entering={FadeInUp.duration(durationsMs.normal)}
+          style={styles.toast}
+        >
+          <Icon
+            name={isError ? 'alert-circle' : 'checkmark-circle'}
+            size={20}
+            color={isError ? 'danger' : 'success'}
+          />
+          <Text weight="medium" style={styles.message}>
+            {toast.message}
+          </Text>
+        </Animated.View>
+      </View>
+    </ToastLayer>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  frame: {
+    position: 'absolute',
+    left: GUTTER,
+    right: GUTTER,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  toast: {
+    maxWidth: MAX_READING_WIDTH,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    borderRadius: radii.xl,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+    backgroundColor: colors.overlaySurface,
+    boxShadow: FLOATING_SHADOW,
+  },
+  message: { flexShrink: 1 },
+}));

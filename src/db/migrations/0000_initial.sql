@@ -95,6 +95,7 @@ CREATE TABLE `photo` (
 	`takenAt` text,
 	`width` integer,
 	`height` integer,
+	`orientation` integer,
 	`cameraMake` text,
 	`cameraModel` text,
 	`lens` text,
@@ -108,6 +109,7 @@ CREATE TABLE `photo` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `photo_fileId_unique` ON `photo` (`fileId`);--> statement-breakpoint
 CREATE INDEX `photo_sort_time` ON `photo` (`sortTime`);--> statement-breakpoint
+CREATE INDEX `photo_pending` ON `photo` (`sortTime`) WHERE metadataState = 'pending';--> statement-breakpoint
 CREATE TABLE `playback_state` (
 	`contentKey` text PRIMARY KEY NOT NULL,
 	`positionSec` real NOT NULL,
@@ -152,3 +154,27 @@ CREATE TABLE `sync_pairing` (
 	`cursor` integer NOT NULL,
 	`lastSyncAt` integer
 );
+--> statement-breakpoint
+CREATE TABLE `pinned_artwork` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`downloadId` integer NOT NULL,
+	`showKey` text,
+	`shape` text NOT NULL,
+	`origin` text NOT NULL,
+	`hasBlurredCopy` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `pinned_artwork_download` ON `pinned_artwork` (`downloadId`);--> statement-breakpoint
+CREATE TABLE `thumbnail` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`key` text NOT NULL,
+	`state` text NOT NULL,
+	`byteCount` integer DEFAULT 0 NOT NULL,
+	`width` integer DEFAULT 0 NOT NULL,
+	`height` integer DEFAULT 0 NOT NULL,
+	`durationSec` real,
+	`lastUsedAt` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `thumbnail_key_unique` ON `thumbnail` (`key`);--> statement-breakpoint
+CREATE INDEX `thumbnail_last_used_at` ON `thumbnail` (`lastUsedAt`,`byteCount`);

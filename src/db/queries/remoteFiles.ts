@@ -1,0 +1,42 @@
+import { and, eq, type SQL } from 'drizzle-orm';
+import { getFileName, getParentPath } from '../../lib/media/paths';
+import type { RemoteFile, SharePath } from '../../lib/media/types';
+import type { Queryable } from '../database';
+import { fileEntries } from '../schema/fileEntries';
+import { servers, shares, type Server } from '../schema/servers';
+
+export const remoteFileColumns = {
+  shareId: fileEntries.shareId,
+  path: fileEntries.path,
+  size: fileEntries.size,
+  modifiedAt: fileEntries.modifiedAt,
+};
+
+/** The condition that finds a file entry by its unique index. */
+export function matchFileEntry({ shareId, path }: SharePath): SQL | undefined {
+  return and(
+    eq(fileEntries.shareId, shareId),
+    eq(fileEntries.parentPath, getParentPath(path)),
+    eq(fileEntries.name, getFileName(path)),
+  );
+}
+
+export function selectRemoteFile(
+  database: Queryable,
+  file: SharePath,
+): Promise<RemoteFile | undefined> {
+  return database.select(remoteFileColumns).from(fileEntries).where(matchFileEntry(file)).get();
+}
+
+export async function selectShareStatus(
+  database: Queryable,
+  shareId: number,
+): Promise<Server['status'] | undefined> {
+  const row = await database
+    .select({ status: servers.status })
+    .from(shares)
+    .innerJoin(servers, eq(servers.id, shares.serverId))
+    .where(eq(shares.id, shareId))
+    .get();
+  return row?.status;
+}

@@ -109,6 +109,7 @@ CREATE TABLE `photo` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `photo_fileId_unique` ON `photo` (`fileId`);--> statement-breakpoint
 CREATE INDEX `photo_sort_time` ON `photo` (`sortTime`);--> statement-breakpoint
+CREATE INDEX `photo_search` ON `photo` (`sortTime`,`searchText`);--> statement-breakpoint
 CREATE INDEX `photo_pending` ON `photo` (`sortTime`) WHERE metadataState = 'pending';--> statement-breakpoint
 CREATE TABLE `playback_state` (
 	`contentKey` text PRIMARY KEY NOT NULL,

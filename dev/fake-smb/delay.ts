@@ -1,0 +1,28 @@
+import { SmbError } from '../../src/lib/errors/smbError';
+
+export function throwIfCancelled(signal?: AbortSignal): void {
+  if (signal?.aborted) throw new SmbError('cancelled');
+}
+
+/** Settles like `promise`, or rejects with `cancelled` as soon as `signal` aborts. */
+export function waitUnlessCancelled(
+  promise: Promise<void> | void,
+  signal?: AbortSignal,
+): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const cancel = (): void => reject(new SmbError('cancelled'));
+    if (signal?.aborted) cancel();
+    signal?.addEventListener('abort', cancel);
+    void Promise.resolve(promise)
+      .then(resolve, reject)
+      .finally(() => signal?.removeEventListener('abort', cancel));
+  });
+}
+
+/** A `delayMs` of 0 uses no timer, so that it also resolves under Jest's fake timers. */
+export async function waitForDelay(delayMs: number, signal?: AbortSignal): Promise<void> {
+  if (delayMs === 0) return throwIfCancelled(signal);
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const timeout = new Promise<void>((resolve) => (timer = setTimeout(resolve, delayMs)));
+  await waitUnlessCancelled(timeout, signal).finally(() => clearTimeout(timer));
+}

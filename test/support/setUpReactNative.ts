@@ -1,0 +1,22 @@
+import { configure } from '@testing-library/react-native';
+
+const ASYNC_QUERY_TIMEOUT_MS = 20_000;
+
+configure({ asyncUtilTimeout: ASYNC_QUERY_TIMEOUT_MS });
+require('react-native-reanimated').setUpTests();
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+
+// FlashList mounts no item until it has measured itself, and Jest performs no layout.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 393, height: 852 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 393, height: 852 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
+}));

@@ -64,7 +64,7 @@ def test_emailed_code_pairs_a_device(start_server, smtp_listener):
 def test_emailed_link_ignores_the_host_header(start_server, smtp_listener):
     server = start_server(**smtp_listener.settings, public_url="https://sync.example.test/")
     server.client.post("/v1/pairing/email", headers={"Host": "other.example.test"})
-    expected_link = "homereel://pair?server=https%3A%2F%2Fsync.example.test&code="
+    expected_link = "homereel://pair?url=https%3A%2F%2Fsync.example.test&code="
     assert expected_link in smtp_listener.receive_body()
 
 

@@ -50,4 +50,4 @@ def get_server_url(settings: Settings) -> str:
 
 
 def build_pairing_link(server_url: str, code: str) -> str:
-    return f"homereel://pair?{urlencode({'server': server_url, 'code': code})}"
+    return f"homereel://pair?{urlencode({'url': server_url, 'code': code})}"

@@ -1,4 +1,7 @@
-import type { Download, DownloadStatus, TransferProgress } from './types';
+import type { Download, DownloadStatus, QueueSnapshot, TransferProgress } from './types';
+
+/** A download starts only if this much storage would remain after it. */
+export const RESERVED_BYTE_COUNT = 200 * 1024 * 1024;
 
 const RATE_WINDOW_MS = 5000;
 const MIN_RATE_WINDOW_MS = 500;
@@ -44,4 +47,13 @@ export function isScheduled({ status }: Download): boolean {
 
 export function sumBy<Item>(items: Item[], getValue: (item: Item) => number): number {
   return items.reduce((sum, item) => sum + getValue(item), 0);
+}
+
+/** The running download, or else the first one that is waiting to run. */
+export function getCurrentDownload(downloads: Download[]): Download | undefined {
+  return downloads.find(({ status }) => status === 'downloading') ?? downloads.find(isScheduled);
+}
+
+export function getUsedByteCount({ downloads, progress }: QueueSnapshot): number {
+  return sumBy(downloads, (download) => getBytesDone(download, progress));
 }

@@ -52,7 +52,10 @@ export interface ServerService extends BackgroundService {
   addServer(login: Login, names: ServerNames, shares: ShareSelection[]): Promise<ServerWithShares>;
   /** Saves a server without its password; a user's login then has the status `authFailed`. */
   restoreServer(server: RestoredServer, shares: ShareSelection[]): Promise<ServerWithShares>;
-  /** Verifies the new address and login, then saves them. The library is kept. */
+  /**
+   * Verifies the new address and login, then saves them. The library is kept. An empty password
+   * stands for the stored one, unless that was rejected or belongs to another user.
+   */
   updateLogin(serverId: number, request: LoginRequest, displayName?: string): Promise<void>;
   selectShares(serverId: number, shares: ShareSelection[]): Promise<void>;
   /** Removes the server, its password and its index. Watch progress and downloads are kept. */
@@ -118,6 +121,19 @@ export function createServerService(dependencies: ServerDependencies): ServerSer
     else await credentialStore.setItem(server.credentialRef, credentials.password);
     await updateServer(database, server.id, { host, port, ...getAccountFields(credentials) });
     await pool.adoptSession(server.id, sessionId);
+  }
+
+  async function fillInStoredPassword(
+    server: Server,
+    credentials: SmbCredentials,
+  ): Promise<SmbCredentials> {
+    if (credentials.isGuest || credentials.password !== '') return credentials;
+    if (server.status === 'authFailed' || server.username !== credentials.username)
+      return credentials;
+    return {
+      ...credentials,
+      password: (await credentialStore.getItem(server.credentialRef)) ?? '',
+    };
   }
 
   async function selectShares(serverId: number, shares: ShareSelection[]): Promise<void> {
@@ -191,7 +207,8 @@ export function createServerService(dependencies: ServerDependencies): ServerSer
 
     async updateLogin(serverId, request, displayName) {
       const server = await getServer(serverId);
-      await saveLogin(server, await logIn(request));
+      const credentials = await fillInStoredPassword(server, request.credentials);
+      await saveLogin(server, await logIn({ ...request, credentials }));
       if (displayName !== undefined) await updateServer(database, serverId, { displayName });
       events.emit('serversChanged');
     },

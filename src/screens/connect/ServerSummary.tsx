@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconTile } from '../../ui/IconTile';
+import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/tokens';
+
+export function ServerSummary({ name, details }: { name: string; details: string }): ReactElement {
+  return (
+    <View style={styles.row}>
+      <IconTile icon="server-outline" tone="accent" size={52} />
+      <View style={styles.text}>
+        <Text variant="heading" numberOfLines={2}>
+          {name}
+        </Text>
+        <Text variant="detail" color="secondaryText">
+          {details}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+  text: { flex: 1, gap: spacing.xs / 2 },
+});

@@ -20,6 +20,7 @@ from homereel_server.pairing.links import get_server_url, has_listen_url, save_l
 from homereel_server.pairing.service import issue_code
 from homereel_server.settings import Settings
 
+LOOPBACK_HOST = "127.0.0.1"
 DEFAULT_PORT = 8484
 MAX_WEBSOCKET_MESSAGE_BYTES = 1024
 SHUTDOWN_TIMEOUT_SEC = 5
@@ -82,10 +83,19 @@ def create_server(context: ServerContext) -> uvicorn.Server:
 @cli.command("serve")
 def run_server(
     host: Annotated[
-        str, typer.Option(help="Address to listen on; 0.0.0.0 accepts other devices.")
-    ] = "127.0.0.1",
+        str,
+        typer.Option(
+            envvar="HOMEREEL_HOST", help="Address to listen on; 0.0.0.0 accepts other devices."
+        ),
+    ] = LOOPBACK_HOST,
     port: Annotated[
-        int, typer.Option(min=0, max=65535, help="Port to listen on; 0 selects a free one.")
+        int,
+        typer.Option(
+            envvar="HOMEREEL_PORT",
+            min=0,
+            max=65535,
+            help="Port to listen on; 0 selects a free one.",
+        ),
     ] = DEFAULT_PORT,
     data_dir: DataDirOption = None,
 ) -> None:
@@ -97,6 +107,8 @@ def run_server(
         save_listen_url(context.settings, host, listener.getsockname()[1])
     typer.echo(f"Data directory: {context.settings.data_dir}")
     typer.echo(f"Serving at {get_server_url(context.settings)}")
+    if host == LOOPBACK_HOST and context.settings.public_url is None:
+        typer.echo("Only this machine can connect. For other devices, pass --host 0.0.0.0.")
     with context.open_session() as session:
         has_devices = len(list_active_devices(session)) > 0
     if not has_devices:

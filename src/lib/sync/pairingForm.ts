@@ -9,7 +9,7 @@ const serverUrlSchema = z
   .transform(parseServerUrl)
   .pipe(z.string('Enter an address such as 192.168.1.5:8484'));
 
-export const deviceNameSchema = z
+const deviceNameSchema = z
   .string()
   .transform((name) => name.replace(/\s+/g, ' ').trim())
   .pipe(

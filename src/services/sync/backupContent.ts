@@ -9,7 +9,7 @@ export type BackupContext = ServiceContext & { crawl: CrawlService };
 export interface RestoreResult {
   serverCount: number;
   /** The restored servers that cannot connect until the user enters their password. */
-  serversWithoutPassword: Pick<Server, 'id' | 'displayName'>[];
+  serverIdsWithoutPassword: number[];
 }
 
 /** Never reads the keystore, so no password can reach the result. */
@@ -55,8 +55,8 @@ export async function applyBackup(
   context.events.emit('playbackStateChanged', { origin: 'local' });
   return {
     serverCount: servers.length,
-    serversWithoutPassword: servers
+    serverIdsWithoutPassword: servers
       .filter(({ status }) => status === 'authFailed')
-      .map(({ id, displayName }) => ({ id, displayName })),
+      .map(({ id }) => id),
   };
 }

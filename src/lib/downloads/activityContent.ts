@@ -11,6 +11,8 @@ import {
 import { formatPercentage, getStatusText } from './statusText';
 import type { QueueSnapshot } from './types';
 
+export const SUSPENDED_SUBTITLE = 'Paused · Open Homereel to continue';
+
 /** Describes the downloads in `batchIds` as one job; null when none is left to run. */
 export function getActivityContent(
   { downloads, progress }: QueueSnapshot,
@@ -31,8 +33,7 @@ export function getActivityContent(
     title: joinDetails([labels.title, labels.subtitle]),
     progressRatio: getCompletionRatio(bytesDone, bytesTotal),
   };
-  if (isSuspended)
-    return { ...content, phase: 'suspended', subtitle: 'Paused · Open Homereel to continue' };
+  if (isSuspended) return { ...content, phase: 'suspended', subtitle: SUSPENDED_SUBTITLE };
   // `queued` lasts only from the end of one transfer to the start of the next.
   if (current.status !== 'downloading' && current.status !== 'queued') {
     return { ...content, phase: 'waiting', subtitle: getStatusText(current) };

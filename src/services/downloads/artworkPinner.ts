@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
+import { selectServer } from '../../db/queries/servers';
 import type { DownloadRecord } from '../../db/schema/downloads';
-import { SmbError } from '../../lib/errors/smbError';
 import type { ArtworkService } from '../artwork/artworkService';
 import type { ServiceContext } from '../context';
 import type { RecordStore } from './recordStore';
@@ -11,48 +11,72 @@ import type { RecordStore } from './recordStore';
  */
 export class ArtworkPinner {
   private readonly mutex = new Mutex();
-  private readonly controllers = new Map<number, AbortController>();
+  private readonly waitingIds = new Set<number>();
+  private activeRequest: {
+    downloadId: number;
+    controller: AbortController;
+    completion: Promise<void>;
+  } | null = null;
 
   constructor(
     private readonly context: ServiceContext & { artwork: ArtworkService },
     private readonly store: RecordStore,
   ) {}
 
-  /** Tries once for each download whose artwork is missing and not yet requested. */
+  /** Tries once more for each running or complete download whose artwork is not final. */
   pinMissingArtwork(): void {
     for (const { id, state, isArtworkPinned } of this.store.listRecords()) {
-      if (isArtworkPinned || state === 'failed' || this.controllers.has(id)) continue;
-      const controller = new AbortController();
-      this.controllers.set(id, controller);
-      void this.mutex.runExclusive(() => this.pinArtwork(id, controller.signal));
+      if (
+        isArtworkPinned ||
+        this.waitingIds.has(id) ||
+        (state !== 'downloading' && state !== 'done')
+      )
+        continue;
+      this.waitingIds.add(id);
+      void this.mutex.runExclusive(() => this.runRequest(id));
     }
   }
 
+  /** Call after the record's deletion. */
   async unpinArtwork({ id, contentKey, video }: DownloadRecord): Promise<void> {
-    this.controllers.get(id)?.abort();
+    this.waitingIds.delete(id);
+    if (this.activeRequest?.downloadId === id) await this.abortActiveRequest();
     await this.context.artwork.unpinArtwork({ ...video, contentKey });
   }
 
   async stop(): Promise<void> {
-    this.controllers.forEach((controller) => controller.abort());
-    await this.mutex.waitForUnlock();
+    this.waitingIds.clear();
+    await this.abortActiveRequest();
   }
 
-  private async pinArtwork(downloadId: number, signal: AbortSignal): Promise<void> {
-    try {
-      if (signal.aborted) return;
-      const { contentKey, video } = this.store.getRecord(downloadId);
-      await this.context.artwork.pinArtwork({ ...video, contentKey }, signal);
-      if (!signal.aborted) await this.store.updateRecord(downloadId, { isArtworkPinned: true });
-    } catch (error) {
-      if (!signal.aborted && !(error instanceof SmbError)) {
+  private async abortActiveRequest(): Promise<void> {
+    this.activeRequest?.controller.abort();
+    await this.activeRequest?.completion;
+  }
+
+  private async runRequest(downloadId: number): Promise<void> {
+    if (!this.waitingIds.delete(downloadId)) return;
+    const controller = new AbortController();
+    const completion = this.pinArtwork(downloadId, controller.signal).catch((error: unknown) => {
+      if (!controller.signal.aborted)
         this.context.adapters.logError(
           `Pinning the artwork of downloadId ${downloadId} failed`,
           error,
         );
-      }
-    } finally {
-      this.controllers.delete(downloadId);
-    }
+    });
+    this.activeRequest = { downloadId, controller, completion };
+    await completion;
+    this.activeRequest = null;
+  }
+
+  private async pinArtwork(downloadId: number, signal: AbortSignal): Promise<void> {
+    const { contentKey, video, state, serverId, isArtworkPinned } =
+      this.store.getRecord(downloadId);
+    if (isArtworkPinned) return;
+    await this.context.artwork.pinArtwork({ ...video, contentKey }, signal);
+    // A frame is final only when it came from the local file, and a sidecar image needs its server.
+    const server = await selectServer(this.context.database, serverId);
+    if (signal.aborted || state !== 'done' || (server && server.status !== 'online')) return;
+    await this.store.updateRecord(downloadId, { isArtworkPinned: true });
   }
 }

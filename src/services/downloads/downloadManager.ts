@@ -66,7 +66,6 @@ export class DownloadManager {
       if (this.runner.queue.serverBlocks.get(serverId) !== 'unreachable') continue;
       await this.runner.dispatch({ type: 'serverBlockChanged', serverId, block: null });
     }
-    this.pinner.pinMissingArtwork();
   }
 
   async removeDownloads(ids: number[]): Promise<void> {

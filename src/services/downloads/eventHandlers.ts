@@ -43,6 +43,7 @@ export function subscribeToEvents(
     ['indexChanged', createHandler(() => manager.refreshVideos())],
     ['crawlFinished', createHandler(() => manager.retryMovedSources())],
     ['serverRecovered', pinMissingArtwork],
+    ['downloadsChanged', pinMissingArtwork],
   ] as const;
   for (const [eventName, handler] of handlers) events.on(eventName, handler);
   const unsubscribeFromActivity = adapters.downloadActivity.subscribe(handleActivityEvent);

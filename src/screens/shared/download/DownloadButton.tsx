@@ -38,9 +38,8 @@ function DownloadRing({ download }: { download: Download }): ReactElement {
 }
 
 function StatusIcon({ download }: { download: Download | undefined }): ReactElement {
-  switch (download?.status) {
-    case undefined:
-      return <Icon name="download-outline" size={23} />;
+  if (!download) return <Icon name="download-outline" size={23} />;
+  switch (download.status) {
     case 'done':
       return <Icon name="arrow-down-circle" size={29} color="accentText" />;
     case 'failed':

@@ -1,0 +1,63 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { SmbError } from '../../src/lib/errors/smbError';
+import type { SharePath } from '../../src/lib/media/types';
+import type { Services } from '../../src/services/createServices';
+import { saveShare } from '../saveShare';
+import { parseSmbUrl } from './smbUrl';
+
+export interface CommandArguments {
+  url: string | undefined;
+  dataDirectory: string | undefined;
+}
+
+/** Each file in commands/ exports one as `runCommand`. The process exits when it settles. */
+export type Command = (commandArguments: CommandArguments) => Promise<void>;
+
+export function printJson(value: unknown): void {
+  process.stdout.write(`${JSON.stringify(value)}\n`);
+}
+
+export function requireDataDirectory({ dataDirectory }: CommandArguments): string {
+  if (!dataDirectory) throw new SmbError('invalidArgument', '--data-dir is required');
+  return dataDirectory;
+}
+
+/**
+ * Runs `work` with the real services, which are not started. Without `dataDirectory` their data is
+ * temporary. The password stays in memory.
+ */
+export async function runWithServices(
+  dataDirectory: string | undefined,
+  work: (services: Services) => Promise<void>,
+): Promise<void> {
+  // Imported here, so that a command without services does not need the compiled core.
+  const { createCoreAdapters } = await import('../node/createCoreAdapters');
+  const { createNodeAdapters } = await import('../node/createNodeAdapters');
+  const { createServices } = await import('../../src/services/createServices');
+
+  const core = createCoreAdapters();
+  const directory = dataDirectory ?? mkdtempSync(path.join(tmpdir(), 'homereel-cli-'));
+  try {
+    const services = await createServices(
+      createNodeAdapters({ dataDirectory: directory, smb: core.smb, downloader: core.downloader }),
+    );
+    await work(services).finally(() => services.close());
+  } finally {
+    await core.close();
+    if (dataDirectory === undefined) rmSync(directory, { recursive: true, force: true });
+  }
+}
+
+/** Like `runWithServices`, after logging in and saving the server and share of `url`. */
+export async function runWithShare(
+  { url, dataDirectory }: CommandArguments,
+  work: (services: Services, target: SharePath) => Promise<void>,
+): Promise<void> {
+  const { share, path: targetPath, ...loginRequest } = parseSmbUrl(url);
+  await runWithServices(dataDirectory, async (services) => {
+    const { shareId } = await saveShare(services.servers, loginRequest, share);
+    await work(services, { shareId, path: targetPath });
+  });
+}

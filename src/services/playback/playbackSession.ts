@@ -86,6 +86,10 @@ export class PlaybackSession {
     if (isPaused) void this.recorder.savePosition();
   }
 
+  togglePause(): void {
+    this.setPaused(!this.store.getState().isPaused);
+  }
+
   setRate(rate: number): void {
     this.store.setState({ rate });
   }

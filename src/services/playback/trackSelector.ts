@@ -8,6 +8,7 @@ import {
   type TrackOption,
 } from '../../lib/playback/tracks';
 import type { MediaInfo, SubtitleSelection } from '../../lib/playback/types';
+import type { Preferences } from '../../lib/preferences/preferences';
 import type { ServiceContext } from '../context';
 import type { Sidecar } from './mediaInput';
 import type { PlayerStore } from './playerState';
@@ -44,11 +45,10 @@ export class TrackSelector {
     this.updateOptions();
   }
 
-  async selectAudio(option: TrackOption): Promise<void> {
+  selectAudio(option: TrackOption): void {
     this.hasUserChosenAudio = true;
     this.applyAudio(option);
-    if (option.language === null) return;
-    await this.context.preferences.updatePreferences({ audioLanguage: option.language });
+    if (option.language !== null) this.savePreferences({ audioLanguage: option.language });
   }
 
   /** Null turns subtitles off. Rejects when a sidecar cannot be read, keeping the earlier choice. */
@@ -57,7 +57,14 @@ export class TrackSelector {
     await this.applySubtitle(option);
     const subtitleLanguage =
       option === null ? SUBTITLES_OFF : option.isForced ? null : option.language;
-    await this.context.preferences.updatePreferences({ subtitleLanguage });
+    this.savePreferences({ subtitleLanguage });
+  }
+
+  private savePreferences(changes: Partial<Preferences>): void {
+    const { adapters, preferences } = this.context;
+    preferences
+      .updatePreferences(changes)
+      .catch((error: unknown) => adapters.logError('Saving the track language failed', error));
   }
 
   private updateOptions(): void {

@@ -1,0 +1,42 @@
+import type { MediaInfo, SubtitleSelection, VideoSource } from './types';
+
+/** The "Disable" entry that starts each of VLC's track lists. */
+const DISABLED_TRACK_ID = -1;
+/** libVLC ignores the selection of a track that does not exist. */
+export const VLC_IGNORED_TRACK_ID = -2;
+
+/** The proxy holds the read-ahead, so a longer buffer in VLC would only delay starts and seeks. */
+const CACHING_MS = 300;
+
+/** The libVLC media options of `source`, the same on iOS, Android and Linux. */
+export function getVlcMediaOptions({
+  startPositionSec,
+  usesHardwareDecoding,
+}: VideoSource): string[] {
+  return [
+    `:network-caching=${CACHING_MS}`,
+    `:file-caching=${CACHING_MS}`,
+    ':no-sub-autodetect-file',
+    ':no-mkv-preload-local-dir',
+    ...(startPositionSec > 0 ? [`:start-time=${startPositionSec.toFixed(3)}`] : []),
+    ...(usesHardwareDecoding ? [] : [':codec=avcodec,all', ':avcodec-hw=none']),
+  ];
+}
+
+/** Attaching a sidecar selects it, so no track ID may override that. */
+export function getVlcSubtitleTrackId(subtitle: SubtitleSelection | null): number {
+  if (subtitle?.type === 'embedded') return subtitle.trackId;
+  return subtitle?.type === 'off' ? DISABLED_TRACK_ID : VLC_IGNORED_TRACK_ID;
+}
+
+/** Removes VLC's placeholders: the "Disable" entries and a size of 0. */
+export function createVlcMediaInfo(reported: MediaInfo): MediaInfo {
+  const getActiveId = (id: number | null): number | null => (id === DISABLED_TRACK_ID ? null : id);
+  return {
+    videoSize: reported.videoSize?.width ? reported.videoSize : null,
+    audioTracks: reported.audioTracks.filter(({ id }) => id !== DISABLED_TRACK_ID),
+    subtitleTracks: reported.subtitleTracks.filter(({ id }) => id !== DISABLED_TRACK_ID),
+    activeAudioTrackId: getActiveId(reported.activeAudioTrackId),
+    activeSubtitleTrackId: getActiveId(reported.activeSubtitleTrackId),
+  };
+}

@@ -45,13 +45,21 @@ function RowContent({ title, hint, icon, tone, value, trailing }: RowContentProp
 
 interface ListRowProps extends RowContentProps {
   onPress?(): void;
+  /** For screen readers, when `trailing` holds more than `title` and `value` say. */
+  label?: string;
   /** Shows a chevron: the row opens another screen. */
   isLink?: boolean;
   isDisabled?: boolean;
 }
 
 /** A row of a `Section`. */
-export function ListRow({ onPress, isLink, isDisabled, ...content }: ListRowProps): ReactElement {
+export function ListRow({
+  onPress,
+  label,
+  isLink,
+  isDisabled,
+  ...content
+}: ListRowProps): ReactElement {
   if (!onPress)
     return (
       <View style={styles.row}>
@@ -60,7 +68,7 @@ export function ListRow({ onPress, isLink, isDisabled, ...content }: ListRowProp
     );
   return (
     <Touchable
-      label={[content.title, content.value].filter(Boolean).join(', ')}
+      label={label ?? [content.title, content.value].filter(Boolean).join(', ')}
       accessibilityHint={content.hint}
       disabled={isDisabled}
       onPress={() => onPress()}

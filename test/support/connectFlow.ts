@@ -1,0 +1,28 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+export async function pressButton(name: string | RegExp): Promise<void> {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+export async function fillField(label: string, text: string): Promise<void> {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Goes from the Servers screen to the Connect screen. */
+export async function addServerManually(address: string): Promise<void> {
+  await pressButton('Add a server manually');
+  await fillField('Name or IP address', address);
+  await pressButton('Continue');
+}
+
+export async function submitLogin({
+  username,
+  password,
+}: {
+  username: string;
+  password: string;
+}): Promise<void> {
+  await fillField('Username', username);
+  await fillField('Password', password);
+  await pressButton('Connect');
+}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { summarizeDownloads } from '../../../lib/downloads/groups';
 import { RESERVED_BYTE_COUNT, sumBy } from '../../../lib/downloads/progress';
 import type { Download } from '../../../lib/downloads/types';
 import { formatBytes, formatCount, joinDetails } from '../../../lib/format/units';
@@ -71,10 +72,7 @@ export function SeasonDownloadSheet({
     return {
       label,
       icon,
-      hint: joinDetails([
-        formatCount(selection.length, 'episode'),
-        formatBytes(sumBy(selection, ({ bytesTotal }) => bytesTotal)),
-      ]),
+      hint: summarizeDownloads(selection, 'episode'),
       isDestructive: true,
       onPress: () =>
         runCommand((downloads) => downloads.removeDownloads(selection.map(({ id }) => id))),

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import type { Download } from '../../../lib/downloads/types';
 import { useDownload } from '../../../state/downloads';
 import { DownloadSheet } from './DownloadSheet';
@@ -10,8 +10,12 @@ export function useDownloadSheet(): {
 } {
   const [selection, setSelection] = useState<{ download: Download; isOpen: boolean } | null>(null);
   const currentDownload = useDownload(selection?.download.video.contentKey);
+  const openSheet = useCallback(
+    (download: Download) => setSelection({ download, isOpen: true }),
+    [],
+  );
   return {
-    openSheet: (download) => setSelection({ download, isOpen: true }),
+    openSheet,
     sheet: selection && (
       <DownloadSheet
         download={currentDownload ?? selection.download}

@@ -1,3 +1,18 @@
+CREATE TABLE `crawl_run` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`shareId` integer NOT NULL,
+	`generation` integer NOT NULL,
+	`startedAt` integer NOT NULL,
+	`finishedAt` integer,
+	`added` integer NOT NULL,
+	`changed` integer NOT NULL,
+	`removed` integer NOT NULL,
+	`failedDirectories` text NOT NULL,
+	`aliasPaths` text NOT NULL,
+	FOREIGN KEY (`shareId`) REFERENCES `share`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `crawl_run_generation` ON `crawl_run` (`shareId`,`generation`);--> statement-breakpoint
 CREATE TABLE `directory_rule` (
 	`shareId` integer NOT NULL,
 	`path` text NOT NULL,
@@ -35,10 +50,13 @@ CREATE TABLE `file_entry` (
 	`kind` text NOT NULL,
 	`contentHash` text NOT NULL,
 	`seenInCrawl` integer NOT NULL,
+	`sliceHash` integer DEFAULT 0 NOT NULL,
+	`classifierKey` text DEFAULT '' NOT NULL,
 	FOREIGN KEY (`shareId`) REFERENCES `share`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `file_entry_location` ON `file_entry` (`shareId`,`parentPath`,`name`);--> statement-breakpoint
+CREATE INDEX `file_entry_slice` ON `file_entry` (`sliceHash`);--> statement-breakpoint
 CREATE TABLE `media_item` (
 	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`fileId` integer,
@@ -47,7 +65,12 @@ CREATE TABLE `media_item` (
 	`type` text NOT NULL,
 	`title` text NOT NULL,
 	`year` integer,
+	`titleKey` text DEFAULT '' NOT NULL,
 	`showId` integer,
+	`showTitle` text,
+	`showYear` integer,
+	`showArtworkPath` text,
+	`showBackdropPath` text,
 	`season` integer,
 	`episode` integer,
 	`endEpisode` integer,
@@ -64,10 +87,12 @@ CREATE TABLE `media_item` (
 	FOREIGN KEY (`fileId`) REFERENCES `file_entry`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
-CREATE INDEX `media_item_file` ON `media_item` (`fileId`);--> statement-breakpoint
+CREATE UNIQUE INDEX `media_item_file` ON `media_item` (`fileId`);--> statement-breakpoint
 CREATE INDEX `media_item_content_key` ON `media_item` (`contentKey`);--> statement-breakpoint
 CREATE INDEX `media_item_show` ON `media_item` (`showId`,`season`,`episode`);--> statement-breakpoint
-CREATE INDEX `media_item_title` ON `media_item` (`type`,`isPrimary`,`sortTitle`);--> statement-breakpoint
+CREATE INDEX `media_item_title` ON `media_item` (`type`,`isPrimary`,`sortTitle`,`searchText`);--> statement-breakpoint
+CREATE INDEX `media_item_added` ON `media_item` (`type`,`isPrimary`,`addedAt`);--> statement-breakpoint
+CREATE INDEX `media_item_show_title` ON `media_item` (`titleKey`,`showYear`) WHERE showTitle IS NOT NULL;--> statement-breakpoint
 CREATE TABLE `show` (
 	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`showKey` text NOT NULL,

@@ -1,0 +1,118 @@
+import {
+  keepPreviousData,
+  useMutation,
+  useQuery,
+  type QueryKey,
+  type QueryMeta,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type {
+  LibraryItem,
+  LibrarySection,
+  LibraryVideo,
+  LibraryView,
+  ShowDetail,
+  VideoDetail,
+} from '../lib/library/types';
+import type { LibraryService } from '../services/library/libraryService';
+import { useDownloadedKeys } from './downloads';
+import { usePagedQuery, type PagedList } from './pagedQuery';
+import { useUnavailableShareIds } from './servers';
+import { useServices } from './services';
+
+const RECENTLY_ADDED_RANGE = { offset: 0, limit: 15 };
+
+/** For every query whose result holds a `LibraryItem`. */
+export const LIBRARY_QUERY_META: QueryMeta = {
+  invalidatedBy: ['indexChanged', 'videoInfoChanged', 'playbackStateChanged', 'downloadsChanged'],
+};
+
+function useLibraryQuery<Result>(
+  key: QueryKey,
+  fetchResult: (library: LibraryService) => Promise<Result>,
+): UseQueryResult<Result> {
+  const { library } = useServices();
+  return useQuery({
+    queryKey: ['library', ...key],
+    queryFn: () => fetchResult(library),
+    meta: LIBRARY_QUERY_META,
+  });
+}
+
+export function useLibraryItems(view: LibraryView): PagedList<LibraryItem> {
+  const { library } = useServices();
+  return usePagedQuery(['library', 'items', view], LIBRARY_QUERY_META, (range) =>
+    library.listItems(view, range),
+  );
+}
+
+export function useItemCount({
+  section,
+  filter,
+}: Omit<LibraryView, 'sort'>): UseQueryResult<number> {
+  return useLibraryQuery(['count', section, filter], (library) =>
+    library.countItems({ section, filter }),
+  );
+}
+
+export function useRecentlyAdded(section: LibrarySection): UseQueryResult<LibraryItem[]> {
+  return useLibraryQuery(['recentlyAdded', section], (library) =>
+    library.listItems({ section, sort: 'dateAdded', filter: 'all' }, RECENTLY_ADDED_RANGE),
+  );
+}
+
+export function useContinueWatching(): UseQueryResult<LibraryVideo[]> {
+  return useLibraryQuery(['continueWatching'], (library) => library.listContinueWatching());
+}
+
+export function useNextUp(): UseQueryResult<LibraryVideo[]> {
+  return useLibraryQuery(['nextUp'], (library) => library.listNextUp());
+}
+
+export function useVideoDetail(contentKey: string): UseQueryResult<VideoDetail | null> {
+  return useLibraryQuery(['video', contentKey], (library) => library.getVideoDetail(contentKey));
+}
+
+export function useShowDetail(showKey: string): UseQueryResult<ShowDetail | null> {
+  return useLibraryQuery(['show', showKey], (library) => library.getShowDetail(showKey));
+}
+
+/** Keeps the previous season's episodes while another loads, so that the list does not jump. */
+export function useEpisodes(
+  showKey: string,
+  season: number | null,
+): UseQueryResult<LibraryVideo[]> {
+  const { library } = useServices();
+  return useQuery({
+    queryKey: ['library', 'episodes', showKey, season],
+    queryFn: () => library.listEpisodes(showKey, season),
+    meta: LIBRARY_QUERY_META,
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useSetShowWatched(): UseMutationResult<
+  void,
+  Error,
+  { showKey: string; isWatched: boolean }
+> {
+  const { library, playback } = useServices();
+  return useMutation({
+    mutationFn: async ({ showKey, isWatched }) =>
+      playback.setWatched(await library.listEpisodeKeys(showKey), isWatched),
+  });
+}
+
+/** An item can play when it is downloaded, or when a server that holds it is online. */
+export function useAvailability(item: LibraryItem): { isDownloaded: boolean; isPlayable: boolean } {
+  const downloadedKeys = useDownloadedKeys();
+  const unavailableShareIds = useUnavailableShareIds();
+  const isDownloaded =
+    'video' in item ? downloadedKeys.has(item.video.contentKey) : item.hasDownload;
+  const shareIds = 'video' in item ? [item.video.file?.shareId ?? []].flat() : item.shareIds;
+  return {
+    isDownloaded,
+    isPlayable: isDownloaded || shareIds.some((shareId) => !unavailableShareIds.has(shareId)),
+  };
+}

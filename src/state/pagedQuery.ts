@@ -1,0 +1,40 @@
+import { useInfiniteQuery, type QueryKey, type QueryMeta } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import type { PageRange } from '../lib/library/types';
+
+const PAGE_SIZE = 90;
+
+export interface PagedList<Item> {
+  /** Undefined until the first page has loaded. */
+  items: Item[] | undefined;
+  isError: boolean;
+  loadNextPage(): void;
+  retry(): void;
+}
+
+export function usePagedQuery<Item>(
+  queryKey: QueryKey,
+  meta: QueryMeta,
+  fetchPage: (range: PageRange) => Promise<Item[]>,
+): PagedList<Item> {
+  const { data, isError, fetchNextPage, refetch } = useInfiniteQuery({
+    queryKey,
+    meta,
+    queryFn: ({ pageParam }) => fetchPage({ offset: pageParam, limit: PAGE_SIZE }),
+    initialPageParam: 0,
+    getNextPageParam: (page, _pages, offset) =>
+      page.length < PAGE_SIZE ? null : offset + PAGE_SIZE,
+  });
+  async function loadNextPage(): Promise<void> {
+    // The first call only joins a refetch that is running, so that the refetch is not lost.
+    const result = await fetchNextPage({ cancelRefetch: false });
+    const isPageAdded = result.data?.pages.length !== data?.pages.length;
+    if (!isPageAdded && result.hasNextPage) await fetchNextPage({ cancelRefetch: false });
+  }
+  return {
+    items: useMemo(() => data?.pages.flat(), [data]),
+    isError,
+    loadNextPage: () => void loadNextPage(),
+    retry: () => void refetch(),
+  };
+}

@@ -43,7 +43,7 @@ export async function createServices(adapters: ServiceAdapters): Promise<Service
   const crawl = createCrawlService(context);
   const library = createLibraryService(context);
   const search = createSearchService(context);
-  const browse = createBrowseService({ ...context, crawl });
+  const browse = createBrowseService(context);
   const thumbnails = createThumbnailService(context);
   const artwork = createArtworkService({ ...context, thumbnails });
   const photos = createPhotoService({ ...context, thumbnails });

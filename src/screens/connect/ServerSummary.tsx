@@ -1,10 +1,16 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconTile } from '../../ui/IconTile';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 
-export function ServerSummary({ name, details }: { name: string; details: string }): ReactElement {
+interface ServerSummaryProps {
+  name: string;
+  details: string;
+  children?: ReactNode;
+}
+
+export function ServerSummary({ name, details, children }: ServerSummaryProps): ReactElement {
   return (
     <View style={styles.row}>
       <IconTile icon="server-outline" tone="accent" size={52} />
@@ -16,6 +22,7 @@ export function ServerSummary({ name, details }: { name: string; details: string
           {details}
         </Text>
       </View>
+      {children}
     </View>
   );
 }

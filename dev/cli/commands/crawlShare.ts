@@ -1,0 +1,22 @@
+import { EmptyShareError } from '../../../src/services/crawl/shareCrawl';
+import { printJson, requireDataDirectory, runWithShare, type Command } from '../command';
+
+/** A path in the URL limits the crawl to that directory. */
+export const runCommand: Command = async (commandArguments) => {
+  requireDataDirectory(commandArguments);
+  await runWithShare(commandArguments, async ({ crawl }, { shareId, path }) => {
+    const startedAt = performance.now();
+    try {
+      const { added, changed, removed, failedDirectories } = await crawl.crawlShare(shareId, path);
+      const durationMs = Math.round(performance.now() - startedAt);
+      for (const failure of failedDirectories)
+        console.error(`skipped "${failure.path}": ${failure.reason}`);
+      printJson({ added, changed, removed, durationMs });
+    } catch (error) {
+      if (!(error instanceof EmptyShareError)) throw error;
+      console.error('The share lists no file, as an unmounted volume does, so its index was kept.');
+      printJson({ error: 'emptyShare' });
+      process.exitCode = 1;
+    }
+  });
+};

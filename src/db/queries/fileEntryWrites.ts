@@ -1,0 +1,168 @@
+import { and, count, eq, gt, inArray, lt, sql, type SQL } from 'drizzle-orm';
+import type { SharePath } from '../../lib/media/types';
+import type { SmbEntry } from '../../platform/smb';
+import type { Queryable } from '../database';
+import { fileEntries } from '../schema/fileEntries';
+import { mediaItems } from '../schema/mediaItems';
+import { photos } from '../schema/photos';
+import { buildBulkInsert, jsonList } from './bulk';
+
+export type FileEntryRow = Omit<typeof fileEntries.$inferSelect, 'id'>;
+
+export interface StoredEntry extends Pick<
+  FileEntryRow,
+  'path' | 'isDir' | 'size' | 'modifiedAt' | 'classifierKey'
+> {
+  id: number;
+  item: typeof mediaItems.$inferSelect | null;
+  photo: Pick<typeof photos.$inferSelect, 'id' | 'rawName' | 'liveClipName'> | null;
+}
+
+/** Matches the entries below `directory`. `0` is the character after `/`. */
+export function isBelow({ shareId, path }: SharePath): SQL {
+  const { parentPath } = fileEntries;
+  if (path === '') return eq(fileEntries.shareId, shareId);
+  return sql`(${fileEntries.shareId} = ${shareId} AND ${parentPath} >= ${path} AND ${parentPath} < ${`${path}0`}
+    AND (${parentPath} = ${path} OR ${parentPath} >= ${`${path}/`}))`;
+}
+
+export function isUnseenBelow(directory: SharePath, generation: number): SQL {
+  return sql`(${isBelow(directory)} AND ${lt(fileEntries.seenInCrawl, generation)})`;
+}
+
+export async function countEntriesBySliceHash(
+  database: Queryable,
+  hashes: number[],
+): Promise<Map<number, number>> {
+  const rows = await database
+    .select({ hash: fileEntries.sliceHash, entryCount: count() })
+    .from(fileEntries)
+    .where(inArray(fileEntries.sliceHash, jsonList(hashes)))
+    .groupBy(fileEntries.sliceHash);
+  return new Map(rows.map(({ hash, entryCount }) => [hash, entryCount]));
+}
+
+export async function markSlicesSeen(
+  database: Queryable,
+  hashes: number[],
+  generation: number,
+): Promise<void> {
+  if (hashes.length === 0) return;
+  await database
+    .update(fileEntries)
+    .set({ seenInCrawl: generation })
+    .where(inArray(fileEntries.sliceHash, jsonList(hashes)));
+}
+
+export async function markSubtreeSeen(
+  database: Queryable,
+  directory: SharePath,
+  generation: number,
+): Promise<void> {
+  await database.update(fileEntries).set({ seenInCrawl: generation }).where(isBelow(directory));
+}
+
+/** `namesByDirectory` has pairs of a directory's path and entry names. The result is by path. */
+export async function selectStoredEntries(
+  database: Queryable,
+  shareId: number,
+  namesByDirectory: [string, string[]][],
+): Promise<Map<string, StoredEntry>> {
+  const { id, path, isDir, size, modifiedAt, classifierKey } = fileEntries;
+  const ids = sql`(
+    SELECT entry.id FROM json_each(${JSON.stringify(namesByDirectory)}) directory
+    CROSS JOIN json_each(directory.value, '$[1]') child
+    CROSS JOIN file_entry entry
+    WHERE entry.shareId = ${shareId} AND entry.parentPath = directory.value ->> 0 AND entry.name = child.value)`;
+  const rows = await database
+    .select({
+      id,
+      path,
+      isDir,
+      size,
+      modifiedAt,
+      classifierKey,
+      item: mediaItems,
+      photo: { id: photos.id, rawName: photos.rawName, liveClipName: photos.liveClipName },
+    })
+    .from(fileEntries)
+    .leftJoin(mediaItems, eq(mediaItems.fileId, id))
+    .leftJoin(photos, eq(photos.fileId, id))
+    .where(inArray(id, ids));
+  return new Map(rows.map((row) => [row.path, row]));
+}
+
+/** Resolves to the IDs by path. */
+export async function upsertFileEntries(
+  database: Queryable,
+  rows: FileEntryRow[],
+): Promise<Map<string, number>> {
+  if (rows.length === 0) return new Map();
+  const statement = buildBulkInsert(
+    fileEntries,
+    rows,
+    ['shareId', 'parentPath', 'name'],
+    [
+      'isDir',
+      'size',
+      'modifiedAt',
+      'kind',
+      'contentHash',
+      'seenInCrawl',
+      'sliceHash',
+      'classifierKey',
+    ],
+  );
+  return new Map(await database.values<[string, number]>(sql`${statement} RETURNING path, id`));
+}
+
+/** Up to `limit` entries of `directory` whose names follow `previousName`. */
+export function selectEntriesAfter(
+  database: Queryable,
+  directory: SharePath,
+  previousName: string,
+  limit: number,
+): Promise<SmbEntry[]> {
+  const { shareId, parentPath, name, isDir, size, modifiedAt } = fileEntries;
+  return database
+    .select({ name, isDir, size, modifiedAt })
+    .from(fileEntries)
+    .where(
+      and(eq(shareId, directory.shareId), eq(parentPath, directory.path), gt(name, previousName)),
+    )
+    .orderBy(name)
+    .limit(limit);
+}
+
+export async function selectEntryIds(database: Queryable, condition: SQL): Promise<number[]> {
+  const [row] = await database
+    .select({ ids: sql<string>`json_group_array(id)` })
+    .from(fileEntries)
+    .where(condition);
+  return JSON.parse(row?.ids ?? '[]') as number[];
+}
+
+/** Also deletes their media items and photos. Resolves to the number of deleted files. */
+export async function deleteFileEntries(database: Queryable, ids: number[]): Promise<number> {
+  const rows = await database
+    .delete(fileEntries)
+    .where(inArray(fileEntries.id, jsonList(ids)))
+    .returning({ isDir: fileEntries.isDir });
+  return rows.filter(({ isDir }) => !isDir).length;
+}
+
+/** Counts media items and photos, up to `limit`. */
+export async function countLibraryItems(
+  database: Queryable,
+  directory: SharePath,
+  limit: number,
+): Promise<number> {
+  const rows = await database
+    .select({ id: fileEntries.id })
+    .from(fileEntries)
+    .leftJoin(mediaItems, eq(mediaItems.fileId, fileEntries.id))
+    .leftJoin(photos, eq(photos.fileId, fileEntries.id))
+    .where(and(isBelow(directory), sql`coalesce(${mediaItems.id}, ${photos.id}) IS NOT NULL`))
+    .limit(limit);
+  return rows.length;
+}

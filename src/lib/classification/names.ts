@@ -1,0 +1,61 @@
+import { fragment, pattern, YEAR } from './patterns';
+import { findTagIndex } from './releaseTags';
+
+/** A file or directory name without its extension and its prefixes. */
+export interface Name {
+  /** Underscores are replaced by spaces, so that `\b` is a token boundary. */
+  text: string;
+  /** The index of the first technical tag in `text`, or its length. */
+  tagIndex: number;
+  hasTags: boolean;
+  /** Whether it has the `[Group]` prefix or the checksum of a fansub release. */
+  isFansub: boolean;
+}
+
+const DOMAIN = fragment`(?:www\.[\w-]+(?:\.[a-z]{2,6}){1,2} | [\w-]+\.(?:com|org|net))`;
+const WEBSITE_PREFIX_PATTERN = pattern`^(?: [[({]\s*${DOMAIN}\s*[\])}][\s.-]* | ${DOMAIN}\s+-+\s+ )`;
+const GROUP_PREFIX_PATTERN = pattern`^(?:\[(?!${YEAR}\]|s?\d+[ex]\d)[^\]]*\][\s.-]*)+`;
+const BRACKETED_FIELD_PATTERN = /\[([^\]]*)\]/g;
+const CHECKSUM_PATTERN = /[[(][\dA-F]{8}[\])]/i;
+const NON_ASCII_PATTERN = /[^\x20-\x7e]/;
+
+function normalizePunctuation(text: string): string {
+  if (!NON_ASCII_PATTERN.test(text)) return text;
+  return text
+    .normalize('NFC')
+    .replace(/[\u200b\u200e\u200f\ufeff]/g, '')
+    .replace(/\s/g, ' ')
+    .replace(/[\u2010-\u2015]/g, '-')
+    .replace(/[（）［］０-９]/g, (character) => character.normalize('NFKC'))
+    .replace(/【/g, '[')
+    .replace(/】/g, ']');
+}
+
+/** Rewrites `[Group][Title][05][720p]` as `Title - 05 [720p]`. */
+function unwrapBracketedFields(prefix: string): string {
+  const fields = Array.from(prefix.matchAll(BRACKETED_FIELD_PATTERN), (match) => match[1] ?? '');
+  const numberIndex = fields.findIndex(
+    (field, index) => index > 0 && /^\d{1,3}(?:v\d|\s?end|-\d+)?$/i.test(field),
+  );
+  const titleIndex = numberIndex > 0 ? numberIndex - 1 : Math.min(1, fields.length - 1);
+  const tags = fields.slice(Math.max(numberIndex, titleIndex) + 1).map((field) => `[${field}]`);
+  return `${fields[titleIndex]}${numberIndex > 0 ? ` - ${fields[numberIndex]}` : ''} ${tags.join('')}`;
+}
+
+export function parseName(rawName: string): Name {
+  const fullText = normalizePunctuation(rawName)
+    .replace(/_/g, ' ')
+    .trim()
+    .replace(WEBSITE_PREFIX_PATTERN, '');
+  const prefix = GROUP_PREFIX_PATTERN.exec(fullText)?.[0] ?? '';
+  const remainder = fullText.slice(prefix.length);
+  const isTitleInPrefix = prefix !== '' && /^(?:$|\(\d{4}\)|\d{4}\.\d{3,4}p)/.test(remainder);
+  const text = isTitleInPrefix ? unwrapBracketedFields(prefix) + remainder : remainder;
+  const tagIndex = findTagIndex(text);
+  return {
+    text,
+    tagIndex,
+    hasTags: tagIndex < text.length,
+    isFansub: prefix !== '' || CHECKSUM_PATTERN.test(text),
+  };
+}

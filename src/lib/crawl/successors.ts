@@ -1,0 +1,52 @@
+import { getFileName, getParentPath } from '../media/paths';
+import { hashText } from '../text/hash';
+
+export interface IndexedVideo {
+  fileId: number;
+  contentKey: string;
+  titleKey: string;
+  /** The type, title, year and numbers. */
+  identity: string;
+  path: string;
+  size: number;
+  modifiedAt: number;
+}
+
+/** What a file-based content key tells about a video that is no longer indexed. */
+export interface OrphanedVideo extends Pick<IndexedVideo, 'contentKey' | 'size' | 'modifiedAt'> {
+  nameHash: number;
+}
+
+function findOnly(candidates: IndexedVideo[]): IndexedVideo | undefined {
+  return candidates.every(({ contentKey }) => contentKey === candidates[0]?.contentKey)
+    ? candidates[0]
+    : undefined;
+}
+
+/** Finds the file that `lost` was moved to, renamed to or replaced by, if exactly one fits. */
+export function findSuccessor(
+  lost: IndexedVideo | OrphanedVideo,
+  candidates: IndexedVideo[],
+): IndexedVideo | undefined {
+  const nameHash = 'path' in lost ? hashText(getFileName(lost.path)) : lost.nameHash;
+  // IDs only grow, so a file with a lower ID was not the result of this change.
+  const newerVideos =
+    'path' in lost ? candidates.filter(({ fileId }) => fileId > lost.fileId) : candidates;
+  const copies = newerVideos.filter(
+    ({ size, modifiedAt }) => size === lost.size && modifiedAt === lost.modifiedAt,
+  );
+  const movedVideo = findOnly(
+    copies.filter(({ path }) => hashText(getFileName(path)) === nameHash),
+  );
+  if (movedVideo || !('path' in lost)) return movedVideo;
+
+  const isInSameDirectory = ({ path }: IndexedVideo): boolean =>
+    getParentPath(path) === getParentPath(lost.path);
+  return (
+    findOnly(copies) ??
+    findOnly(copies.filter(isInSameDirectory)) ??
+    findOnly(
+      newerVideos.filter((video) => video.identity === lost.identity && isInSameDirectory(video)),
+    )
+  );
+}

@@ -1,0 +1,162 @@
+import { insertCrawlRun, selectLastCrawlRun, updateCrawlRun } from '../../db/queries/crawlRuns';
+import { selectDirectoryRules } from '../../db/queries/directoryRules';
+import {
+  countLibraryItems,
+  isBelow,
+  isUnseenBelow,
+  markSubtreeSeen,
+  selectEntriesAfter,
+} from '../../db/queries/fileEntryWrites';
+import { selectShare } from '../../db/queries/servers';
+import type { CrawlRun } from '../../db/schema/crawlRuns';
+import { SmbError } from '../../lib/errors/smbError';
+import type { SharePath } from '../../lib/media/types';
+import { LIST_PAGE_SIZE, type ListPage, type SmbEntry } from '../../platform/smb';
+import type { ServiceContext } from '../context';
+import { followMovedVideos, refreshLibrary, removeEntries } from './indexMaintenance';
+import { IndexWriter } from './indexWriter';
+import { TreeWalker, type WalkOptions, type WalkResult } from './treeWalker';
+
+/** A share with this many items that lists no file is more likely unmounted than emptied. */
+const MIN_PROTECTED_ITEM_COUNT = 10;
+
+export class EmptyShareError extends Error {
+  override readonly name = 'EmptyShareError';
+}
+
+export interface CrawlRequest {
+  root: SharePath;
+  /** Whether the user has confirmed that an empty share's items may be removed. */
+  acceptsEmptyShare: boolean;
+  signal: AbortSignal;
+  onPage(entries: SmbEntry[]): void;
+}
+
+/** Walks a tree into `writer`. What was listed before a failure is stored too. */
+async function indexTree(
+  { database }: ServiceContext,
+  writer: IndexWriter,
+  options: Omit<WalkOptions, 'shareName' | 'rules' | 'onSlice'>,
+): Promise<WalkResult> {
+  const { shareId } = options.root;
+  const share = await selectShare(database, shareId);
+  if (!share) throw new SmbError('notFound', `shareId ${shareId} is not saved`);
+  const rules = new Map(
+    (await selectDirectoryRules(database, shareId)).map(({ path, rule }) => [path, rule]),
+  );
+  try {
+    return await new TreeWalker({
+      ...options,
+      shareName: share.name,
+      rules,
+      onSlice: (slice) => writer.addSlice(slice),
+    }).walk();
+  } finally {
+    await writer.flush();
+  }
+}
+
+/** Brings the index of `request.root` up to date. Nothing is removed unless the walk completes. */
+export async function runCrawl(context: ServiceContext, request: CrawlRequest): Promise<CrawlRun> {
+  const { adapters, database, servers } = context;
+  const { root, signal, onPage } = request;
+  const { shareId } = root;
+  const previousRun = await selectLastCrawlRun(database, shareId);
+  const generation = (previousRun?.generation ?? 0) + 1;
+  const run = await insertCrawlRun(database, {
+    shareId,
+    generation,
+    aliasPaths: previousRun?.aliasPaths ?? [],
+  });
+  const isFirstCrawl = (await selectShare(database, shareId))?.lastCrawlAt === null;
+  const writer = new IndexWriter(context, { shareId, generation, isFirstCrawl });
+
+  try {
+    const { failedDirectories, aliasPaths, hasContent } = await indexTree(context, writer, {
+      root,
+      signal,
+      onPage,
+      knownAliasPaths: run.aliasPaths,
+      emitsPreviews: generation === 1,
+      listPage: (path, cursor) =>
+        servers.runAtPath({ shareId, path }, (location) =>
+          adapters.smb.list(location, { cursor, signal, priority: 'background' }),
+        ),
+    });
+    const isEmpty = !hasContent && failedDirectories.length === 0 && !request.acceptsEmptyShare;
+    if (
+      isEmpty &&
+      (await countLibraryItems(database, root, MIN_PROTECTED_ITEM_COUNT)) ===
+        MIN_PROTECTED_ITEM_COUNT
+    ) {
+      throw new EmptyShareError(`shareId ${shareId} is indexed but lists no file`);
+    }
+    for (const { path } of failedDirectories)
+      await markSubtreeSeen(database, { shareId, path }, generation);
+
+    const isUnseen = isUnseenBelow(root, generation);
+    await followMovedVideos(context, isUnseen);
+    run.removed = await removeEntries(context, isUnseen);
+    run.failedDirectories = failedDirectories.sort((first, second) =>
+      first.path < second.path ? -1 : 1,
+    );
+    run.aliasPaths = aliasPaths;
+    if (writer.hasWrittenRows || run.removed > 0 || previousRun?.finishedAt === null)
+      await refreshLibrary(context);
+    run.finishedAt = Date.now();
+    return run;
+  } catch (error) {
+    if (writer.hasWrittenRows && !signal.aborted) await refreshLibrary(context);
+    throw error;
+  } finally {
+    run.added = writer.addedCount;
+    run.changed = writer.changedCount;
+    await updateCrawlRun(database, run);
+  }
+}
+
+/** Applies the current corrections to the stored entries below `root`, without the server. */
+export async function reindexStoredEntries(
+  context: ServiceContext,
+  root: SharePath,
+  signal: AbortSignal,
+): Promise<void> {
+  const { database } = context;
+  const { shareId } = root;
+  const lastRun = await selectLastCrawlRun(database, shareId);
+  if (!lastRun) return;
+
+  const lastNames: string[] = [];
+  async function listPage(path: string, cursor: number | undefined): Promise<ListPage> {
+    const previousName = cursor === undefined ? '' : (lastNames[cursor] ?? '');
+    const entries = await selectEntriesAfter(
+      database,
+      { shareId, path },
+      previousName,
+      LIST_PAGE_SIZE,
+    );
+    const lastEntry = entries[LIST_PAGE_SIZE - 1];
+    return {
+      entries,
+      directoryId: null,
+      nextCursor: lastEntry ? lastNames.push(lastEntry.name) - 1 : null,
+    };
+  }
+
+  for (const directory of await selectDirectoryRules(database, shareId)) {
+    if (directory.rule === 'excluded') await removeEntries(context, isBelow(directory));
+  }
+  const writer = new IndexWriter(context, {
+    shareId,
+    generation: lastRun.generation,
+    isFirstCrawl: true,
+  });
+  await indexTree(context, writer, {
+    root,
+    signal,
+    listPage,
+    knownAliasPaths: [],
+    emitsPreviews: false,
+  });
+  await refreshLibrary(context);
+}

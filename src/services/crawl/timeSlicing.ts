@@ -1,0 +1,22 @@
+const MAX_TASK_DURATION_MS = 12;
+
+let lastYieldAt = 0;
+
+/** Lets the app handle input and render when the crawl has run for a while. Await it in loops. */
+export async function yieldIfDue(): Promise<void> {
+  if (Math.abs(Date.now() - lastYieldAt) < MAX_TASK_DURATION_MS) return;
+  await new Promise((resolve) => setTimeout(resolve, 0));
+  lastYieldAt = Date.now();
+}
+
+/** Calls `handleChunk` for consecutive parts of `items`, and yields between them. */
+export async function forEachChunk<Item>(
+  items: Item[],
+  chunkSize: number,
+  handleChunk: (chunk: Item[]) => void | Promise<void>,
+): Promise<void> {
+  for (let index = 0; index < items.length; index += chunkSize) {
+    await handleChunk(items.slice(index, index + chunkSize));
+    await yieldIfDue();
+  }
+}

@@ -1,16 +1,21 @@
 import { SmbError, type SmbErrorCode } from '../../src/lib/errors/smbError';
 import type { Downloader, TransferRequest } from '../../src/platform/downloader';
-import { waitForDelay, waitUnlessCancelled } from './delay';
-import { CHUNK_SIZE, readFakeFile, type FakeFile } from './fakeFile';
-import type { FakeSmbClient } from './fakeSmbClient';
+import type { SmbFileInfo, SmbLocation } from '../../src/platform/smb';
+import { throwIfCancelled, waitForDelay, waitUnlessCancelled } from './delay';
 import type { TransferFileStore } from './transferFileStore';
+
+export interface ChunkSource {
+  inspectFile(location: SmbLocation): Promise<SmbFileInfo>;
+  /** Resolves to `CHUNK_SIZE` bytes, or fewer at the end of the file. */
+  readChunk(location: SmbLocation, offset: number): Promise<Uint8Array>;
+}
 
 interface Interruption {
   bytesDone: number;
   run(): Promise<void>;
 }
 
-/** Copies files of a `FakeSmbClient` in chunks of 1 MB. */
+/** Copies files in chunks of 1 MB. */
 export class FakeDownloader implements Downloader {
   chunkDelayMs = 0;
   /** Caps `waitForDelay`, so that a test need not wait for a real retry delay. */
@@ -21,7 +26,7 @@ export class FakeDownloader implements Downloader {
   private readonly interruptions: Interruption[] = [];
 
   constructor(
-    private readonly smb: FakeSmbClient,
+    private readonly source: ChunkSource,
     private readonly files: TransferFileStore,
   ) {}
 
@@ -41,8 +46,8 @@ export class FakeDownloader implements Downloader {
   async transferFile(request: TransferRequest): Promise<void> {
     const { expected, partialPath, offset, signal } = request;
     this.transfers.push(request);
-    await waitForDelay(this.smb.latencyMs, signal);
-    this.getUnchangedSource(request);
+    throwIfCancelled(signal);
+    await this.verifySource(request);
     let bytesDone = await this.files.truncateFile(partialPath, offset);
     if (bytesDone < offset) {
       throw new SmbError(
@@ -53,13 +58,14 @@ export class FakeDownloader implements Downloader {
     while (bytesDone < expected.size) {
       await waitUnlessCancelled(this.runInterruption(bytesDone), signal);
       await waitForDelay(this.chunkDelayMs, signal);
-      const chunk = await readFakeFile(this.getUnchangedSource(request), bytesDone, CHUNK_SIZE);
+      await this.verifySource(request);
+      const chunk = await this.source.readChunk(request.source, bytesDone);
       if (chunk.length > (this.files.freeBytes ?? Infinity)) throw new SmbError('storageFull');
       await this.files.appendFile(partialPath, chunk);
       bytesDone += chunk.length;
       request.onProgress(bytesDone);
     }
-    this.getUnchangedSource(request);
+    await this.verifySource(request);
     await this.files.renameFile(partialPath, request.finalPath);
   }
 
@@ -75,11 +81,10 @@ export class FakeDownloader implements Downloader {
     return index === -1 ? undefined : this.interruptions.splice(index, 1)[0]?.run();
   }
 
-  private getUnchangedSource({ source, expected }: TransferRequest): FakeFile {
-    const file = this.smb.getFile(source);
+  private async verifySource({ source, expected }: TransferRequest): Promise<void> {
+    const file = await this.source.inspectFile(source);
     if (file.size !== expected.size || file.modifiedAt !== expected.modifiedAt) {
       throw new SmbError('sourceChanged');
     }
-    return file;
   }
 }

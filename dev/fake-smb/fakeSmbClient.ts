@@ -18,7 +18,8 @@ import {
 } from '../../src/platform/smb';
 import { waitForDelay, waitUnlessCancelled } from './delay';
 import { FakeDiscovery } from './fakeDiscovery';
-import { readFakeFile, type FakeFile } from './fakeFile';
+import type { ChunkSource } from './fakeDownloader';
+import { CHUNK_SIZE, readFakeFile, type FakeFile } from './fakeFile';
 import { FakeServer } from './fakeServer';
 import type { FakeShare } from './fakeShare';
 import type { PublishedStream, PublishStream } from './streamPublisher';
@@ -43,7 +44,7 @@ interface FakeStream extends PublishedStream {
 }
 
 /** An in-memory `SmbClient` for tests and for the preview. */
-export class FakeSmbClient implements SmbClient {
+export class FakeSmbClient implements SmbClient, ChunkSource {
   latencyMs = 0;
   /** Runs before each request. It may change the servers, throw, or delay the request. */
   onRequest: ((request: FakeRequest) => Promise<void> | void) | null = null;
@@ -73,6 +74,15 @@ export class FakeSmbClient implements SmbClient {
   /** Resolves `location` without latency or a log entry, and throws as a request would reject. */
   getFile(location: SmbLocation): FakeFile {
     return this.getShare(location).getFile(location.path);
+  }
+
+  async inspectFile(location: SmbLocation): Promise<SmbFileInfo> {
+    const { size, modifiedAt } = this.getFile(location);
+    return { size, modifiedAt };
+  }
+
+  async readChunk(location: SmbLocation, offset: number): Promise<Uint8Array> {
+    return readFakeFile(this.getFile(location), offset, CHUNK_SIZE);
   }
 
   async probePort(host: string, port: number): Promise<boolean> {
@@ -127,8 +137,7 @@ export class FakeSmbClient implements SmbClient {
 
   async getFileInfo(location: SmbLocation, options?: RequestOptions): Promise<SmbFileInfo> {
     await this.beginRequest({ ...options, method: 'getFileInfo', path: location.path });
-    const { size, modifiedAt } = this.getFile(location);
-    return { size, modifiedAt };
+    return this.inspectFile(location);
   }
 
   async openRead(

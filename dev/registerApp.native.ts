@@ -1,0 +1,2 @@
+// A development build runs the production entry, with the phone's own adapters.
+import '../index';

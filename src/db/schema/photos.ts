@@ -42,6 +42,7 @@ export const photos = sqliteTable(
   },
   (table) => [
     index('photo_sort_time').on(table.sortTime),
+    index('photo_search').on(table.sortTime, table.searchText),
     index('photo_pending')
       .on(table.sortTime)
       .where(sql`metadataState = 'pending'`),

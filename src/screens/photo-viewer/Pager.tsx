@@ -1,0 +1,112 @@
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View, type AccessibilityActionEvent } from 'react-native';
+import { Easing } from 'react-native-reanimated';
+import { Gallery, type GalleryRefType, type VerticalPullOptions } from 'react-native-zoom-toolkit';
+import { getFileName } from '../../lib/media/paths';
+import type { RemoteFile } from '../../lib/media/types';
+import { getFileId } from '../../lib/photos/fileIdentity';
+import { durationsMs, spacing } from '../../ui/tokens';
+import { useZoomLimits } from '../../ui/zoom/useZoomLimits';
+import { ViewerPage } from './ViewerPage';
+
+const SNAP_TIMING = { duration: durationsMs.normal, easing: Easing.out(Easing.cubic) };
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+interface PagerProps {
+  files: RemoteFile[];
+  index: number;
+  /** What the current page shows: `files[index]`, or the RAW file of that shot. */
+  displayedFile: RemoteFile;
+  onIndexChange(index: number): void;
+  onTap(): void;
+  /** A worklet. */
+  onVerticalPull(pull: VerticalPullOptions): void;
+}
+
+export function Pager({
+  files,
+  index,
+  displayedFile,
+  onIndexChange,
+  onTap,
+  onVerticalPull,
+}: PagerProps): ReactElement {
+  const { width, height } = useWindowDimensions();
+  const viewport = useMemo(() => ({ width, height }), [width, height]);
+  const zoomLimits = useZoomLimits();
+  const galleryRef = useRef<GalleryRefType>(null);
+  const galleryIndex = useRef(index);
+  const [zoomedIndex, setZoomedIndex] = useState<number | null>(null);
+  const isFollowing = useRef(false);
+
+  // Follows an index that was chosen elsewhere, as on the filmstrip.
+  useEffect(() => {
+    if (galleryIndex.current === index) return;
+    galleryIndex.current = index;
+    isFollowing.current = true;
+    galleryRef.current?.setIndex(index);
+  }, [index]);
+
+  const handleIndexChange = useCallback(
+    (newIndex: number) => {
+      // The gallery echoes `setIndex` late, when the filmstrip may have moved on.
+      if (isFollowing.current) {
+        isFollowing.current = newIndex !== galleryIndex.current;
+        return;
+      }
+      galleryIndex.current = newIndex;
+      onIndexChange(newIndex);
+    },
+    [onIndexChange],
+  );
+
+  const renderPage = useCallback(
+    (file: RemoteFile, pageIndex: number) => {
+      const isCurrent = pageIndex === index;
+      return (
+        <ViewerPage
+          file={isCurrent ? displayedFile : file}
+          viewport={viewport}
+          isCurrent={isCurrent}
+          isZoomed={isCurrent && zoomedIndex === index}
+        />
+      );
+    },
+    [displayedFile, index, viewport, zoomedIndex],
+  );
+
+  function stepPage({ nativeEvent }: AccessibilityActionEvent): void {
+    onIndexChange(index + (nativeEvent.actionName === 'increment' ? 1 : -1));
+  }
+
+  return (
+    <View
+      accessible
+      role="slider"
+      aria-label="Photo"
+      aria-valuetext={getFileName(displayedFile.path)}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={stepPage}
+      style={styles.root}
+    >
+      <Gallery
+        ref={galleryRef}
+        data={files}
+        initialIndex={index}
+        keyExtractor={getFileId}
+        renderItem={renderPage}
+        windowSize={3}
+        gap={spacing.xl}
+        tapOnEdgeToItem={false}
+        snapTimingConfig={SNAP_TIMING}
+        onIndexChange={handleIndexChange}
+        onTap={onTap}
+        onZoomBegin={setZoomedIndex}
+        onVerticalPull={onVerticalPull}
+        {...zoomLimits}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

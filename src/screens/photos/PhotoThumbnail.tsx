@@ -1,0 +1,43 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { RemoteFile } from '../../lib/media/types';
+import { usePhotoImage } from '../../state/photos';
+import { Icon } from '../../ui/Icon';
+import { durationsMs } from '../../ui/tokens';
+
+/** Fills its parent, with an icon in place of a photo that is damaged or out of reach. */
+export function PhotoThumbnail({
+  file,
+  iconSize,
+}: {
+  file: RemoteFile;
+  iconSize: number;
+}): ReactElement | null {
+  const { data: image, isError } = usePhotoImage(file, 'thumbnail');
+  if (image) {
+    return (
+      <Image
+        source={{ uri: image.uri }}
+        recyclingKey={image.uri}
+        cachePolicy="memory"
+        transition={durationsMs.fast}
+        style={StyleSheet.absoluteFill}
+      />
+    );
+  }
+  if (image === undefined && !isError) return null;
+  return (
+    <View testID="photo-placeholder" style={[StyleSheet.absoluteFill, styles.placeholder]}>
+      <Icon
+        name={image === null ? 'image-outline' : 'cloud-offline-outline'}
+        size={iconSize}
+        color="secondaryText"
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  placeholder: { alignItems: 'center', justifyContent: 'center', opacity: 0.6 },
+});

@@ -50,6 +50,7 @@ CREATE TABLE `file_entry` (
 	`kind` text NOT NULL,
 	`contentHash` text NOT NULL,
 	`seenInCrawl` integer NOT NULL,
+	`addedInCrawl` integer DEFAULT 0 NOT NULL,
 	`sliceHash` integer DEFAULT 0 NOT NULL,
 	`classifierKey` text DEFAULT '' NOT NULL,
 	FOREIGN KEY (`shareId`) REFERENCES `share`(`id`) ON UPDATE no action ON DELETE cascade

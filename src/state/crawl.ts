@@ -25,7 +25,7 @@ export function useLastCrawlResult(shareId: number): UseQueryResult<CrawlResult 
   return useQuery({
     queryKey: ['crawl', 'lastResult', shareId],
     queryFn: () => crawl.getLastResult(shareId),
-    meta: { invalidatedBy: ['crawlFinished', 'shareSelectionChanged'] },
+    meta: { invalidatedBy: ['crawlFinished', 'indexChanged'] },
   });
 }
 

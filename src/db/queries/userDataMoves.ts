@@ -15,11 +15,22 @@ function selectIndexedVideos(
   database: Queryable,
   condition: SQL | undefined,
 ): Promise<IndexedVideo[]> {
-  const { id, path, size, modifiedAt } = fileEntries;
+  const { id, shareId, path, size, modifiedAt, addedInCrawl, seenInCrawl } = fileEntries;
   const { contentKey, titleKey } = mediaItems;
   const identity = sql<string>`json_array(type, titleKey, year, season, episode, part, title)`;
   return database
-    .select({ fileId: id, contentKey, titleKey, identity, path, size, modifiedAt })
+    .select({
+      fileId: id,
+      contentKey,
+      titleKey,
+      identity,
+      shareId,
+      path,
+      size,
+      modifiedAt,
+      addedInCrawl,
+      seenInCrawl,
+    })
     .from(mediaItems)
     .innerJoin(fileEntries, eq(id, mediaItems.fileId))
     .where(condition);

@@ -18,6 +18,8 @@ export const fileEntries = sqliteTable(
     kind: text().$type<FileKind>().notNull(),
     contentHash: text().notNull(),
     seenInCrawl: integer().notNull(),
+    /** The generation that first listed the entry. */
+    addedInCrawl: integer().notNull().default(0),
     /** The hash of the listing slice that the entry was indexed with. */
     sliceHash: integer().notNull().default(0),
     /** The classifier version and the correction that the entry was classified with. */

@@ -7,9 +7,12 @@ export interface IndexedVideo {
   titleKey: string;
   /** The type, title, year and numbers. */
   identity: string;
+  shareId: number;
   path: string;
   size: number;
   modifiedAt: number;
+  addedInCrawl: number;
+  seenInCrawl: number;
 }
 
 /** What a file-based content key tells about a video that is no longer indexed. */
@@ -40,11 +43,15 @@ export function findSuccessor(
   );
   if (movedVideo || !('path' in lost)) return movedVideo;
 
-  const isInSameDirectory = ({ path }: IndexedVideo): boolean =>
-    getParentPath(path) === getParentPath(lost.path);
+  // A file that was listed together with `lost` is another video, whatever its size and time.
+  const renamedCopies = copies.filter(
+    ({ shareId, addedInCrawl }) => shareId !== lost.shareId || addedInCrawl > lost.seenInCrawl,
+  );
+  const isInSameDirectory = ({ shareId, path }: IndexedVideo): boolean =>
+    shareId === lost.shareId && getParentPath(path) === getParentPath(lost.path);
   return (
-    findOnly(copies) ??
-    findOnly(copies.filter(isInSameDirectory)) ??
+    findOnly(renamedCopies) ??
+    findOnly(renamedCopies.filter(isInSameDirectory)) ??
     findOnly(
       newerVideos.filter((video) => video.identity === lost.identity && isInSameDirectory(video)),
     )

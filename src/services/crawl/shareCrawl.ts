@@ -9,6 +9,7 @@ import {
 } from '../../db/queries/fileEntryWrites';
 import { selectShare } from '../../db/queries/servers';
 import type { CrawlRun } from '../../db/schema/crawlRuns';
+import { isInSubtree } from '../../lib/crawl/scope';
 import { SmbError } from '../../lib/errors/smbError';
 import type { SharePath } from '../../lib/media/types';
 import { LIST_PAGE_SIZE, type ListPage, type SmbEntry } from '../../platform/smb';
@@ -143,9 +144,15 @@ export async function reindexStoredEntries(
     };
   }
 
-  for (const directory of await selectDirectoryRules(database, shareId)) {
-    if (directory.rule === 'excluded') await removeEntries(context, isBelow(directory));
-  }
+  const exclusions = (await selectDirectoryRules(database, shareId)).filter(
+    ({ rule }) => rule === 'excluded',
+  );
+  for (const directory of exclusions) await removeEntries(context, isBelow(directory));
+  const failedDirectories = lastRun.failedDirectories.filter(
+    ({ path }) => !exclusions.some((directory) => isInSubtree(path, directory.path)),
+  );
+  await updateCrawlRun(database, { ...lastRun, failedDirectories });
+
   const writer = new IndexWriter(context, {
     shareId,
     generation: lastRun.generation,

@@ -139,6 +139,7 @@ export class SliceChanges {
       contentHash: hashText(`${size}/${modifiedAt}/${path}`).toString(36),
       // A preview stays unseen, because a later page can hold a `.nomedia` file.
       seenInCrawl: slice.hash === null ? 0 : this.pass.generation,
+      addedInCrawl: this.pass.generation,
       sliceHash: slice.hash ?? 0,
       classifierKey: getClassifierKey(slice),
     });

@@ -1,3 +1,4 @@
+import { getExtension } from '../media/paths';
 import type { MediaInfo, SubtitleSelection, VideoSource } from './types';
 
 /** The "Disable" entry that starts each of VLC's track lists. */
@@ -8,8 +9,21 @@ export const VLC_IGNORED_TRACK_ID = -2;
 /** The proxy holds the read-ahead, so a longer buffer in VLC would only delay starts and seeks. */
 const CACHING_MS = 300;
 
+/**
+ * Over HTTP, VLC's own MPEG-TS demuxer finds no duration and cannot seek by time, and its AVI
+ * demuxer reports a position more than 2 s ahead of the picture.
+ */
+const FFMPEG_DEMUXED_EXTENSIONS = ['ts', 'm2ts', 'mts', 'avi', 'divx'];
+const FFMPEG_DEMUXER_OPTIONS = [
+  // Phone builds of libVLC merge the `avformat` module into `avcodec`.
+  ':demux=avformat,avcodec,any',
+  // A seek in MPEG-TS lands between keyframes, and the frames before the next one are garbage.
+  ':no-avcodec-corrupted',
+];
+
 /** The libVLC media options of `source`, the same on iOS, Android and Linux. */
 export function getVlcMediaOptions({
+  uri,
   startPositionSec,
   usesHardwareDecoding,
 }: VideoSource): string[] {
@@ -18,6 +32,7 @@ export function getVlcMediaOptions({
     `:file-caching=${CACHING_MS}`,
     ':no-sub-autodetect-file',
     ':no-mkv-preload-local-dir',
+    ...(FFMPEG_DEMUXED_EXTENSIONS.includes(getExtension(uri)) ? FFMPEG_DEMUXER_OPTIONS : []),
     ...(startPositionSec > 0 ? [`:start-time=${startPositionSec.toFixed(3)}`] : []),
     ...(usesHardwareDecoding ? [] : [':codec=avcodec,all', ':avcodec-hw=none']),
   ];

@@ -1,5 +1,6 @@
 """The `homereel-server` command."""
 
+import gc
 import json
 import logging
 import socket
@@ -113,7 +114,10 @@ def run_server(
         has_devices = len(list_active_devices(session)) > 0
     if not has_devices:
         print_pairing_code(context)
-    create_server(context).run(sockets=[listener])
+    server = create_server(context)
+    # Otherwise each large batch triggers collections that traverse every imported module.
+    gc.freeze()
+    server.run(sockets=[listener])
 
 
 @cli.command("pair")

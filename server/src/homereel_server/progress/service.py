@@ -15,7 +15,8 @@ from homereel_server.progress.models import Progress, RevisionCounter
 from homereel_server.progress.schemas import ProgressEntry, PullResponse, PushRequest, PushResponse
 
 CHANGE_COLUMNS = [getattr(Progress, name) for name in Change._fields]
-ENTRY_COLUMNS = [getattr(Progress, name) for name in ProgressEntry.model_fields]
+ENTRY_FIELDS = list(ProgressEntry.model_fields)
+ENTRY_COLUMNS = [getattr(Progress, name) for name in ENTRY_FIELDS]
 
 
 def lock_revision_counter(session: Session) -> int:
@@ -74,14 +75,15 @@ def pull_changes(session: Session, cursor: int, limit: int) -> PullResponse:
     if cursor > last_revision:
         raise DomainError("cursorAhead", f"cursor {cursor} exceeds revision {last_revision}")
     rows = session.execute(
-        select(*ENTRY_COLUMNS, Progress.revision)
+        select(Progress.revision, *ENTRY_COLUMNS)
         .where(Progress.revision > cursor)
         .order_by(Progress.revision)
         .limit(limit + 1)
     ).all()
     page = rows[:limit]
+    changes = [ProgressEntry(**dict(zip(ENTRY_FIELDS, row[1:], strict=True))) for row in page]
     return PullResponse(
-        changes=[ProgressEntry.model_validate(row) for row in page],
+        changes=changes,
         cursor=page[-1].revision if page else cursor,
         has_more=len(rows) > limit,
     )

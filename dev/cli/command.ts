@@ -12,7 +12,7 @@ export interface CommandArguments {
   dataDirectory: string | undefined;
 }
 
-/** Each file in commands/ exports one as `runCommand`. The process exits when it settles. */
+/** Each file in commands/ exports one as `runCommand`. */
 export type Command = (commandArguments: CommandArguments) => Promise<void>;
 
 export function printJson(value: unknown): void {

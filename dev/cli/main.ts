@@ -42,12 +42,10 @@ async function runCli(): Promise<void> {
 }
 
 // A reader such as `head` may close the pipe early.
-process.stdout.on('error', () => process.exit());
+process.stdout.on('error', () => undefined);
 
-runCli()
-  .catch((error: unknown) => {
-    console.error(error instanceof SmbError ? error.message : error);
-    printJson({ error: getErrorCode(error) });
-    process.exitCode = 1;
-  })
-  .finally(() => process.stdout.write('', () => process.exit()));
+runCli().catch((error: unknown) => {
+  console.error(error instanceof SmbError ? error.message : error);
+  printJson({ error: getErrorCode(error) });
+  process.exitCode = 1;
+});

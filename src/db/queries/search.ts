@@ -14,12 +14,12 @@ import {
   selectVideoPage,
   VIDEO_ORDER_BY_SORT,
 } from './libraryVideos';
-import { videoColumns } from './videos';
+import { remoteFileColumns } from './remoteFiles';
 
 const TYPO_CANDIDATE_LIMIT = 30;
 
 /** `words` are normalised search text; a match contains each of them, in any order. */
-export interface GroupQueries {
+interface GroupQueries {
   selectMatches(database: Queryable, words: string[], range: PageRange): Promise<SearchMatch[]>;
   countMatches(database: Queryable, words: string[]): Promise<number>;
 }
@@ -107,7 +107,7 @@ const photoQueries: GroupQueries = {
       .limit(limit)
       .offset(offset);
     return database
-      .select({ photo: videoColumns.file })
+      .select({ photo: remoteFileColumns })
       .from(photos)
       .innerJoin(fileEntries, eq(fileEntries.id, photos.fileId))
       .where(inArray(photos.id, pageIds))

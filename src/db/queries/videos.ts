@@ -3,6 +3,7 @@ import type { Video } from '../../lib/media/types';
 import type { Queryable } from '../database';
 import { fileEntries } from '../schema/fileEntries';
 import { mediaItems, shows } from '../schema/mediaItems';
+import { remoteFileColumns } from './remoteFiles';
 
 /** A row with these columns is a `Video`. It needs left joins of `fileEntries` and `shows`. */
 export const videoColumns = {
@@ -18,12 +19,7 @@ export const videoColumns = {
   airDate: mediaItems.airDate,
   part: mediaItems.part,
   durationSec: mediaItems.durationSec,
-  file: {
-    shareId: fileEntries.shareId,
-    path: fileEntries.path,
-    size: fileEntries.size,
-    modifiedAt: fileEntries.modifiedAt,
-  },
+  file: remoteFileColumns,
 };
 
 export const isPrimaryVersion = eq(mediaItems.isPrimary, true);

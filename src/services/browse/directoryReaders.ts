@@ -18,14 +18,19 @@ export interface ReadOptions {
   onProgress?(entries: BrowseEntry[]): void;
 }
 
+function throwIfAborted(signal: AbortSignal): void {
+  if (signal.aborted) throw new SmbError('cancelled', 'the directory read was aborted');
+}
+
 async function mergePages(
-  firstPage: Promise<Page>,
+  fetchFirstPage: () => Promise<Page>,
   { signal, onProgress }: ReadOptions,
 ): Promise<BrowseEntry[]> {
-  let page = await firstPage;
+  throwIfAborted(signal);
+  let page = await fetchFirstPage();
   let entries = mergeEntries([], page.entries);
   while (page.fetchNext) {
-    if (signal.aborted) throw new SmbError('cancelled', 'the directory read was aborted');
+    throwIfAborted(signal);
     onProgress?.(entries);
     // The timer ends the current task, even when a page resolves without any I/O.
     [page] = await Promise.all([
@@ -48,7 +53,7 @@ export function readIndexedDirectory(
     const lastEntry = entries[LIST_PAGE_SIZE - 1];
     return { entries, fetchNext: lastEntry ? () => fetchPage(lastEntry.name) : null };
   }
-  return mergePages(fetchPage(''), options);
+  return mergePages(() => fetchPage(''), options);
 }
 
 export function readRemoteDirectory(
@@ -62,5 +67,5 @@ export function readRemoteDirectory(
     );
     return { entries, fetchNext: nextCursor === null ? null : () => fetchPage(nextCursor) };
   }
-  return mergePages(fetchPage(), options);
+  return mergePages(fetchPage, options);
 }

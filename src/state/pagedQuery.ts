@@ -2,7 +2,7 @@ import { useInfiniteQuery, type QueryKey, type QueryMeta } from '@tanstack/react
 import { useMemo } from 'react';
 import type { PageRange } from '../lib/library/types';
 
-const PAGE_SIZE = 90;
+const PAGE_SIZE = 60;
 
 export interface PagedList<Item> {
   /** Undefined until the first page has loaded. */

@@ -7,6 +7,8 @@ import { isUnwatched, selectLibraryVideos, selectVideoPage } from './libraryVide
 import { isPrimaryVersion } from './videos';
 
 const FIRST_ROW = { offset: 0, limit: 1 };
+/** Next Up looks for shows among this many of the latest watched videos. */
+const RECENT_STATE_LIMIT = 2000;
 
 const isSpecial = sql`(${mediaItems.season} is 0)`;
 
@@ -16,9 +18,12 @@ const episodePosition = sql`printf(
   ${isSpecial}, ${mediaItems.season}, ${mediaItems.episode}, ${mediaItems.airDate}, ${mediaItems.part}, ${mediaItems.id}
 )`;
 
+function createShowId(showKey: string): SQL {
+  return sql`(select ${shows.id} from ${shows} where ${shows.showKey} = ${showKey})`;
+}
+
 export function createEpisodeCondition(showKey: string): SQL | undefined {
-  const showId = sql`(select ${shows.id} from ${shows} where ${shows.showKey} = ${showKey})`;
-  return and(eq(mediaItems.showId, showId), isPrimaryVersion);
+  return and(eq(mediaItems.showId, createShowId(showKey)), isPrimaryVersion);
 }
 
 export async function selectSeasons(
@@ -86,34 +91,48 @@ export async function selectAdjacentEpisode(
   return episode ?? null;
 }
 
-/**
- * For each of the `showLimit` most recently watched shows, the episode after the furthest watched
- * one, most recent first. Specials do not count. `condition` may refer to `mediaItems`.
- */
+/** The ID of the regular episode after the furthest watched one of a show, or null. */
+function createNextEpisodeId(showId: SQL): SQL {
+  const isRegularEpisode = sql`${mediaItems.showId} = ${showId} and ${isPrimaryVersion} and not ${isSpecial}`;
+  // The derived table is computed once per show, where a scalar subquery would run per episode.
+  return sql`(
+    select ${mediaItems.id}
+    from (
+      select max(${episodePosition}) as position from ${mediaItems} where ${isRegularEpisode} and not ${isUnwatched}
+    ) as furthest cross join ${mediaItems}
+    where ${isRegularEpisode} and ${episodePosition} > furthest.position
+    order by ${episodePosition} limit 1
+  )`;
+}
+
+export async function selectNextEpisode(
+  database: Queryable,
+  showKey: string,
+): Promise<LibraryVideo | null> {
+  const [episode] = await selectLibraryVideos(
+    database,
+    eq(mediaItems.id, createNextEpisodeId(createShowId(showKey))),
+  );
+  return episode ?? null;
+}
+
+/** The next episodes of the `showLimit` most recently watched shows, most recent first. */
 export async function selectNextEpisodes(
   database: Queryable,
   showLimit: number,
-  condition?: SQL,
 ): Promise<LibraryVideo[]> {
-  const isRegularEpisode = sql`${isPrimaryVersion} and not ${isSpecial}`;
   const rows = await database.values<[number | null, string]>(sql`
-    with watched_show as materialized (
-      select ${mediaItems.showId} as id, max(${playbackStates.updatedAt}) as watched_at
-      from ${playbackStates} cross join ${mediaItems} using (${sql.identifier(mediaItems.contentKey.name)})
-      where ${and(eq(playbackStates.finished, true), sql`${mediaItems.showId} is not null`, condition)}
+    with recent_state as (
+      select * from ${playbackStates} where ${playbackStates.finished}
+      order by ${playbackStates.updatedAt} desc limit ${RECENT_STATE_LIMIT}
+    ), watched_show as materialized (
+      select ${mediaItems.showId} as id, max(recent_state.updatedAt) as watched_at
+      from recent_state cross join ${mediaItems} using (contentKey)
+      where ${mediaItems.showId} is not null
       group by ${mediaItems.showId} order by watched_at desc limit ${showLimit}
-    ), furthest as materialized (
-      select id, watched_at, (
-        select max(${episodePosition}) from ${mediaItems}
-        where ${mediaItems.showId} = watched_show.id and ${isRegularEpisode} and not ${isUnwatched}
-      ) as position from watched_show
     )
-    select (
-      select ${mediaItems.id} from ${mediaItems}
-      where ${mediaItems.showId} = furthest.id and ${isRegularEpisode} and ${episodePosition} > position
-      order by ${episodePosition} limit 1
-    ), (select ${shows.showKey} from ${shows} where ${shows.id} = furthest.id)
-    from furthest order by watched_at desc
+    select ${createNextEpisodeId(sql`watched_show.id`)}, ${shows.showKey}
+    from watched_show join ${shows} using (id) order by watched_at desc
   `);
   const episodeIds = rows.flatMap(([episodeId]) => episodeId ?? []);
   const episodes = await selectLibraryVideos(database, inArray(mediaItems.id, episodeIds));

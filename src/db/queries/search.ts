@@ -1,4 +1,4 @@
-import { and, count, desc, eq, inArray, like, or, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, or, sql, type Column, type SQL } from 'drizzle-orm';
 import type { PageRange } from '../../lib/library/types';
 import type { VideoType } from '../../lib/media/types';
 import type { SearchGroup, SearchMatch } from '../../lib/search/types';
@@ -24,9 +24,9 @@ interface GroupQueries {
   countMatches(database: Queryable, words: string[]): Promise<number>;
 }
 
-// Unlike LIKE, `instr` has no special characters.
+// GLOB scans faster than `instr`, and normalised text holds none of its special characters.
 function containsWord(column: Column, word: string): SQL {
-  return sql`instr(${column}, ${word})`;
+  return sql`${column} glob ${`*${word}*`}`;
 }
 
 function containsWords(column: Column, words: string[]): SQL | undefined {
@@ -39,7 +39,7 @@ function containsWordsWithTypos(column: Column, words: string[]): SQL | undefine
     if (!patterns) return containsWord(column, word);
     return and(
       or(...patterns.fragments.map((fragment) => containsWord(column, fragment))),
-      or(...patterns.likePatterns.map((pattern) => like(column, pattern))),
+      or(...patterns.variants.map((variant) => containsWord(column, variant))),
     );
   });
   return and(...conditions);
@@ -59,7 +59,7 @@ function createVideoMatchCondition(type: VideoType, words: string[]): SQL | unde
   const isMatch = containsWords(mediaItems.searchText, words);
   const idsOfOtherMatches = sql`(
     select primary_version.id
-    from ${mediaItems} cross join ${mediaItems} as primary_version using (${sql.identifier(mediaItems.contentKey.name)})
+    from ${mediaItems} cross join ${mediaItems} as primary_version using (contentKey)
     where ${and(eq(mediaItems.type, type), eq(mediaItems.isPrimary, false), isMatch)}
   )`;
   return and(

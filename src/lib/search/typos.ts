@@ -4,14 +4,15 @@ const MIN_WORD_LENGTH = 4;
 const MIN_CJK_WORD_LENGTH = 3;
 const MAX_WORD_LENGTH = 24;
 const CJK_PATTERN = /[\u3040-\u9fff\uac00-\ud7af]/;
-// Numbers are exact, and `%` and `\` would be special in a LIKE pattern.
-const UNCORRECTABLE_PATTERN = /[\d%\\]/;
+// A different digit is a different year or episode, not a typo.
+const UNCORRECTABLE_PATTERN = /\d/;
 
 /** Describes the texts that contain a word with one character wrong, missing, extra or swapped. */
 export interface TypoPatterns {
-  /** Every such text contains one of these; they are much cheaper to test than `likePatterns`. */
+  /** Every such text contains one of these; they are much cheaper to test than `variants`. */
   fragments: string[];
-  likePatterns: string[];
+  /** Every such text contains one of these, where `?` stands for any character. */
+  variants: string[];
 }
 
 /** Returns null for a word that has to match exactly. `word` is normalised search text. */
@@ -25,8 +26,8 @@ export function createTypoPatterns(word: string): TypoPatterns | null {
   const variants = characters.flatMap((character, index) => {
     const head = getSlice(0, index);
     return [
-      `${head}_${getSlice(index + 1)}`,
-      `${head}_${getSlice(index)}`,
+      `${head}?${getSlice(index + 1)}`,
+      `${head}?${getSlice(index)}`,
       `${head}${getSlice(index + 1)}`,
       `${head}${getSlice(index + 1, index + 2)}${character}${getSlice(index + 2)}`,
     ];
@@ -35,36 +36,49 @@ export function createTypoPatterns(word: string): TypoPatterns | null {
   const middleIndex = Math.floor(characters.length / 2);
   return {
     fragments: [getSlice(0, middleIndex), getSlice(middleIndex + 1)],
-    likePatterns: [...new Set(variants)].map((variant) => `%${variant}%`),
+    variants: [...new Set(variants)],
   };
 }
 
-function findClosestWord(word: string, text: string): { word: string; cost: number } {
-  if (text.includes(word)) return { word, cost: 0 };
-  const fuse = new Fuse(text.split(' '), {
-    includeScore: true,
-    threshold: 0.5,
-    ignoreFieldNorm: true,
-  });
+interface Spelling {
+  word: string;
+  cost: number;
+}
+
+/** The words of `vocabulary` that resemble `word`, the closest first. */
+function listSpellings(word: string, vocabulary: Fuse<string>): Spelling[] {
   // fuse.js scores substrings, so a much longer word would tie with the intended one.
-  const [closest] = fuse
+  return vocabulary
     .search(word)
     .map(({ item, score = 0 }) => ({
       word: item,
       cost: score + Math.abs(item.length - word.length) / item.length / 2,
     }))
     .sort((left, right) => left.cost - right.cost);
-  return closest ?? { word, cost: Infinity };
 }
 
 /** Respells `words` after the most similar of `titles`; returns null when none is similar. */
 export function correctWords(words: string[], titles: string[]): string[] | null {
+  const titleWords = [...new Set(titles.flatMap((title) => title.split(' ')))];
+  const vocabulary = new Fuse(titleWords, {
+    includeScore: true,
+    threshold: 0.5,
+    ignoreFieldNorm: true,
+  });
+  const spellingsByWord = words.map((word) => [
+    { word, cost: 0 },
+    ...listSpellings(word, vocabulary),
+  ]);
+
   let best: { words: string[]; cost: number } | null = null;
   for (const title of titles) {
-    const closestWords = words.map((word) => findClosestWord(word, title));
-    const cost = closestWords.reduce((sum, closest) => sum + closest.cost, 0);
-    if (cost < (best?.cost ?? Infinity))
-      best = { words: closestWords.map(({ word }) => word), cost };
+    const spellings = spellingsByWord.flatMap(
+      (candidates) => candidates.find(({ word }) => title.includes(word)) ?? [],
+    );
+    const cost = spellings.reduce((sum, spelling) => sum + spelling.cost, 0);
+    if (spellings.length === words.length && cost < (best?.cost ?? Infinity)) {
+      best = { words: spellings.map(({ word }) => word), cost };
+    }
   }
   return best?.words ?? null;
 }

@@ -3,6 +3,7 @@ import {
   selectAdjacentEpisode,
   selectEpisodeKeys,
   selectFirstEpisode,
+  selectNextEpisode,
   selectNextEpisodes,
   selectSeasonEpisodes,
   selectSeasons,
@@ -64,10 +65,9 @@ export function createLibraryService({ database }: ServiceContext): LibraryServi
     selectVideosInProgress(database, CONTINUE_WATCHING_LIMIT);
 
   async function findEpisodeToPlay(showKey: string): Promise<LibraryVideo | null> {
-    const isEpisode = createEpisodeCondition(showKey);
     return (
-      (await selectVideosInProgress(database, 1, isEpisode))[0] ??
-      (await selectNextEpisodes(database, 1, isEpisode))[0] ??
+      (await selectVideosInProgress(database, 1, createEpisodeCondition(showKey)))[0] ??
+      (await selectNextEpisode(database, showKey)) ??
       selectFirstEpisode(database, showKey)
     );
   }

@@ -14,8 +14,8 @@ import { correctWords, createTypoPatterns } from '../../lib/search/typos';
 import { normalizeSearchText } from '../../lib/text/normalize';
 import type { ServiceContext } from '../context';
 
-const PREVIEW_RANGE: PageRange = { offset: 0, limit: 12 };
-/** Each corrected word adds about four LIKE patterns per character to the statement. */
+const PREVIEW_RANGE: PageRange = { offset: 0, limit: 10 };
+/** Each corrected word adds about four patterns per character to the statement. */
 const MAX_CORRECTED_WORD_COUNT = 8;
 
 /** The large groups are scanned for a typo only when the small ones have no similar title. */

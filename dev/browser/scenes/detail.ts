@@ -1,0 +1,69 @@
+import type { Scene, SceneContext } from '../scene';
+
+async function openVideo({ app, navigate }: SceneContext, title: string): Promise<void> {
+  const { contentKey } = await app.evaluate((handle, name) => handle.findVideo(name), title);
+  await navigate('VideoDetail', { contentKey });
+}
+
+async function openShow({ app, navigate }: SceneContext, episodeTitle: string): Promise<void> {
+  const { showKey } = await app.evaluate((handle, name) => handle.findVideo(name), episodeTitle);
+  await navigate('ShowDetail', { showKey: showKey ?? '' });
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'video',
+    hasProgress: true,
+    async run(context) {
+      const { app, capture } = context;
+      await openVideo(context, 'Across the Red Sand');
+      await capture('resume');
+      await openVideo(context, 'Beyond the Rings');
+      await capture('versions');
+      await openVideo(context, 'Otters at the zoo');
+      await capture('homeVideo');
+      await app.evaluate(({ server, services }) => {
+        server.isOnline = false;
+        return services.servers.checkServer(1);
+      });
+      await capture('offline');
+    },
+  },
+  {
+    name: 'show',
+    hasProgress: true,
+    async run(context) {
+      const { page, capture } = context;
+      await openShow(context, 'Paper Lanterns');
+      await capture('top');
+      await page.getByRole('button', { name: 'Season 1', exact: true }).hover();
+      await page.mouse.wheel(0, 600);
+      await capture('scrolled');
+      await page.getByRole('button', { name: 'More actions' }).click();
+      await capture('actions');
+    },
+  },
+  {
+    name: 'unusual',
+    hasUnusualTitles: true,
+    async run(context) {
+      const { page, app, navigate, capture } = context;
+      await page
+        .getByRole('button', { name: /^A Remarkably Long/ })
+        .first()
+        .click();
+      await capture('longTitle');
+      await openShow(context, '夜明けの港と七つの灯台の物語');
+      await capture('cjk');
+      await app.evaluate(({ share, services }) => {
+        for (const part of [1, 2])
+          share.addFile(`Movies/Long Night (1962) CD${part}.mkv`, share.getFile('Read me.txt'));
+        return services.crawl.crawlAllShares();
+      });
+      await openVideo(context, 'Long Night');
+      await capture('parts');
+      await navigate('VideoDetail', { contentKey: 'removed' });
+      await capture('removed');
+    },
+  },
+];

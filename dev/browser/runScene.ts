@@ -8,7 +8,7 @@ export const OUTPUT_DIRECTORY = path.join(__dirname, '../../.cache/screenshots')
 /** Includes Metro's first bundling. */
 const LAUNCH_TIMEOUT_MS = 240_000;
 const ACTION_TIMEOUT_MS = 30_000;
-const SETTLE_TIMES = { quietMs: 600, maxMs: 4000 };
+const SETTLE_TIMES = { quietMs: 600, maxChangingMs: 2000, maxMs: 20_000 };
 
 export interface SceneOptions {
   url: string;
@@ -47,20 +47,22 @@ function createSceneUrl(scene: Scene, { url, appearance, textScale }: SceneOptio
   return sceneUrl.href;
 }
 
-/** Waits until no element has been added or removed and no image has changed for a moment. */
+/** Waits until, for a moment, no image is being made and no element or image has changed. */
 function waitUntilSettled(page: Page): Promise<void> {
-  return page.evaluate(
-    ({ quietMs, maxMs }) =>
-      new Promise<void>((resolve) => {
-        let quietTimer = setTimeout(resolve, quietMs);
-        setTimeout(resolve, maxMs);
-        new MutationObserver(() => {
-          clearTimeout(quietTimer);
-          quietTimer = setTimeout(resolve, quietMs);
-        }).observe(document.body, { childList: true, subtree: true, attributeFilter: ['src'] });
-      }),
-    SETTLE_TIMES,
-  );
+  return page.evaluate(async ({ quietMs, maxChangingMs, maxMs }) => {
+    const startedAt = performance.now();
+    let changedAt = startedAt;
+    const observer = new MutationObserver(() => {
+      // A screen with a running clock never stops changing.
+      if (performance.now() - startedAt < maxChangingMs) changedAt = performance.now();
+    });
+    observer.observe(document.body, { childList: true, subtree: true, attributeFilter: ['src'] });
+    while (performance.now() < Math.min(changedAt + quietMs, startedAt + maxMs)) {
+      await new Promise((resolve) => setTimeout(resolve, 20));
+      if (window.homereel?.isImagingBusy()) changedAt = performance.now();
+    }
+    observer.disconnect();
+  }, SETTLE_TIMES);
 }
 
 async function openPage(browser: Browser, scene: Scene, options: SceneOptions): Promise<Page> {

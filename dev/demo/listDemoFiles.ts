@@ -78,7 +78,7 @@ function listMovieFiles(): DemoFile[] {
   return DEMO_MOVIES.flatMap((movie, index) => {
     const name = `${movie.title} (${movie.year})`;
     const stem = `Movies/${name}/${name}`;
-    const modifiedAt = LAST_IMPORT_TIME - ((index * 7) % DEMO_MOVIES.length) * 11 * DAY_MS;
+    const modifiedAt = LAST_IMPORT_TIME - ((index * 13 + 9) % DEMO_MOVIES.length) * 11 * DAY_MS;
     const artwork = movie.poster ? describeArtwork(`Movies/${name}`, movie.photo) : [];
     const video = describeClip(stem, movie, modifiedAt);
     const versions =

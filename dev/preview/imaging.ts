@@ -1,10 +1,27 @@
 import type {
+  FrameRequest,
   ImageResizer,
   ImageSize,
   ResizeRequest,
   VideoProbe,
 } from '../../src/platform/imaging';
 import type { FileStore } from '../../src/platform/storage';
+
+let pendingJobCount = 0;
+
+/** Whether an image or a frame is being decoded, which a screenshot should wait for. */
+export function isImagingBusy(): boolean {
+  return pendingJobCount > 0;
+}
+
+function trackJob<Request, Result>(
+  run: (request: Request) => Promise<Result>,
+): (request: Request) => Promise<Result> {
+  return (request) => {
+    pendingJobCount += 1;
+    return run(request).finally(() => (pendingJobCount -= 1));
+  };
+}
 
 async function writeResizedImage(
   files: FileStore,
@@ -38,16 +55,16 @@ function waitForVideoEvent(video: HTMLVideoElement, eventName: string): Promise<
 
 export function createCanvasImageResizer(files: FileStore): ImageResizer {
   return {
-    async resizeImage(request) {
+    resizeImage: trackJob(async (request: ResizeRequest) => {
       const blob = await (await fetch(request.sourceUri)).blob();
       return writeResizedImage(files, await createImageBitmap(blob), request);
-    },
+    }),
   };
 }
 
 export function createVideoElementProbe(files: FileStore): VideoProbe {
   return {
-    async extractFrame({ sourceUri, positionRatio, ...request }) {
+    extractFrame: trackJob(async ({ sourceUri, positionRatio, ...request }: FrameRequest) => {
       const video = Object.assign(document.createElement('video'), {
         crossOrigin: 'anonymous',
         src: sourceUri,
@@ -62,6 +79,6 @@ export function createVideoElementProbe(files: FileStore): VideoProbe {
         video.removeAttribute('src');
         video.load();
       }
-    },
+    }),
   };
 }

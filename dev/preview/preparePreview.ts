@@ -16,7 +16,7 @@ import { connectToBridge } from './connectToBridge';
 import { addDemoFiles, createDemoNetwork } from './demoNetwork';
 import { loadBrowserFileStore } from './fileStore';
 import { HtmlVideoView } from './HtmlVideoView';
-import { createCanvasImageResizer, createVideoElementProbe } from './imaging';
+import { createCanvasImageResizer, createVideoElementProbe, isImagingBusy } from './imaging';
 import { showLoginHint } from './loginHint';
 import { seedLibrary } from './seedLibrary';
 import { simulateTextScale } from './textScale';
@@ -87,6 +87,7 @@ export async function preparePreview(parameters: URLSearchParams): Promise<Previ
         services,
         downloader,
         files,
+        isImagingBusy,
         navigation: navigationRef,
         findVideo: (title) => findVideo(services, title),
       };

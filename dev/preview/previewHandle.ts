@@ -14,6 +14,7 @@ export interface PreviewHandle
   downloader: FakeDownloader;
   files: TransferFileStore;
   navigation: NavigationContainerRef<RootStackParams>;
+  isImagingBusy(): boolean;
   /** Finds a movie, episode or home video by its own title. */
   findVideo(title: string): Promise<Video>;
 }

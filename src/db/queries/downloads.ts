@@ -1,6 +1,7 @@
-import { and, asc, desc, eq, inArray } from 'drizzle-orm';
+import { and, asc, desc, eq, inArray, sql } from 'drizzle-orm';
 import type { Queryable } from '../database';
 import { downloads, type DownloadRecord } from '../schema/downloads';
+import { mediaItems } from '../schema/mediaItems';
 import { playbackStates } from '../schema/playbackStates';
 
 export function selectDownloads(database: Queryable): Promise<DownloadRecord[]> {
@@ -47,6 +48,19 @@ export async function updateDownload(
   changes: Partial<DownloadRecord>,
 ): Promise<void> {
   await database.update(downloads).set(changes).where(eq(downloads.id, downloadId));
+}
+
+/** Copies each duration that the index has learned into `video`, which outlasts the index. */
+export async function copyIndexedDurations(database: Queryable): Promise<void> {
+  const durationSec = sql`(
+    SELECT max(${mediaItems.durationSec}) FROM ${mediaItems} WHERE ${mediaItems.contentKey} = ${downloads.contentKey}
+  )`;
+  await database
+    .update(downloads)
+    .set({ video: sql`json_set(${downloads.video}, '$.durationSec', ${durationSec})` })
+    .where(
+      sql`json_extract(${downloads.video}, '$.durationSec') IS NULL AND ${durationSec} IS NOT NULL`,
+    );
 }
 
 export async function deleteDownload(database: Queryable, downloadId: number): Promise<void> {

@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { copyIndexedDurations } from '../../db/queries/downloads';
 import { getDownloadDirectory } from '../../lib/downloads/localPaths';
 import { SmbError } from '../../lib/errors/smbError';
 import type { Video } from '../../lib/media/types';
@@ -104,6 +105,12 @@ export class DownloadManager {
 
   async refreshVideos(): Promise<void> {
     if (await this.store.reloadVideos()) this.publisher.publishDownloads();
+  }
+
+  async saveDurations(): Promise<void> {
+    if (this.store.listRecords().every(({ video }) => video.durationSec !== null)) return;
+    await copyIndexedDurations(this.context.database);
+    await this.refreshVideos();
   }
 
   /** Retries each download whose source was missing and has since been indexed elsewhere. */

@@ -41,6 +41,7 @@ export function subscribeToEvents(
   const handlers = [
     ['serversChanged', createHandler(() => manager.refreshServers())],
     ['indexChanged', createHandler(() => manager.refreshVideos())],
+    ['videoInfoChanged', createHandler(() => manager.saveDurations())],
     ['crawlFinished', createHandler(() => manager.retryMovedSources())],
     ['serverRecovered', pinMissingArtwork],
     ['downloadsChanged', pinMissingArtwork],

@@ -1,0 +1,113 @@
+import { createDownloadTest, FILE_SIZE } from '../../../test/support/createDownloadTest';
+import {
+  MEGABYTE,
+  startDownloads,
+  waitForSavedBytes,
+  waitForStatus,
+} from '../../../test/support/downloads';
+import { selectVideos } from '../../db/queries/videos';
+import { SmbError } from '../../lib/errors/smbError';
+
+describe('free space', () => {
+  it('fails before the first byte when it is under the size plus 200 MB', async () => {
+    const test = await createDownloadTest();
+    test.adapters.files.freeBytes = FILE_SIZE + 200 * MEGABYTE - 1;
+    await startDownloads(test, 'A.mkv');
+    expect(await waitForStatus(test, 'failed')).toMatchObject({ error: 'storageFull' });
+    expect(test.downloader.transfers).toEqual([]);
+  });
+
+  it('needs to cover only the remainder on a retry', async () => {
+    const test = await createDownloadTest();
+    test.downloader.cutAt(3 * MEGABYTE, 'storageFull');
+    await startDownloads(test, 'A.mkv');
+    const { id } = await waitForStatus(test, 'failed');
+    test.adapters.files.freeBytes = 201 * MEGABYTE;
+    await test.services.downloads.resumeDownloads([id]);
+    await waitForStatus(test, 'done');
+    expect(test.downloader.transfers[1].offset).toBe(3 * MEGABYTE);
+  });
+});
+
+describe('a source that changes', () => {
+  it('is downloaded again from 0 when it changes during the transfer', async () => {
+    const test = await createDownloadTest();
+    const release = test.downloader.holdAt(2 * MEGABYTE);
+    await startDownloads(test, 'A.mkv');
+    await waitForSavedBytes(test, 2 * MEGABYTE);
+    test.share.addFile('A.mkv', { size: 5 * MEGABYTE });
+    release();
+    expect(await waitForStatus(test, 'done')).toMatchObject({
+      bytesDone: 5 * MEGABYTE,
+      bytesTotal: 5 * MEGABYTE,
+    });
+    expect(test.downloader.transfers.map(({ offset }) => offset)).toEqual([0, 0]);
+  });
+
+  it('fails after three attempts when it is still being written', async () => {
+    const test = await createDownloadTest();
+    for (let count = 0; count < 3; count += 1) test.downloader.cutAt(MEGABYTE, 'sourceChanged');
+    await startDownloads(test, 'A.mkv');
+    expect(await waitForStatus(test, 'failed')).toMatchObject({
+      error: 'sourceChanged',
+      bytesDone: 0,
+    });
+  });
+});
+
+describe('a source that moves', () => {
+  async function moveHalfDownloadedSource() {
+    const test = await createDownloadTest(['Film (2019).mkv']);
+    await test.services.crawl.crawlShare(test.shareId);
+    test.downloader.cutAt(2 * MEGABYTE, 'notFound');
+    await test.services.downloads.enqueueVideos(
+      await selectVideos(test.services.database, undefined),
+    );
+    await test.services.downloads.start();
+    await waitForStatus(test, 'failed');
+    test.share.move('Film (2019).mkv', 'Movies/Film (2019).mkv');
+    return test;
+  }
+
+  it('continues from bytesDone once a crawl has found it', async () => {
+    const test = await moveHalfDownloadedSource();
+    await test.services.crawl.crawlShare(test.shareId);
+    await waitForStatus(test, 'done');
+    expect(test.downloader.transfers[1]).toMatchObject({
+      offset: 2 * MEGABYTE,
+      source: { path: 'Movies/Film (2019).mkv' },
+    });
+  });
+
+  it('starts from 0 when a different encode has replaced it', async () => {
+    const test = await moveHalfDownloadedSource();
+    test.share.remove('Movies/Film (2019).mkv');
+    test.share.addFile('Film (2019) 2160p.mp4', { size: 6 * MEGABYTE });
+    await test.services.crawl.crawlShare(test.shareId);
+    await waitForStatus(test, 'done');
+    expect(test.downloader.transfers[1]).toMatchObject({
+      offset: 0,
+      finalPath: expect.stringMatching(/\.mp4$/),
+    });
+  });
+});
+
+it('downloads the video when one of its subtitles cannot be read', async () => {
+  const test = await createDownloadTest(['A.mkv', 'A.en.srt', 'A.fr.srt']);
+  test.smb.onRequest = ({ path }) => {
+    if (path === 'A.en.srt') throw new SmbError('refused');
+  };
+  await startDownloads(test, 'A.mkv');
+  await waitForStatus(test, 'done');
+  expect(await test.services.downloads.getLocalCopy('A.mkv')).toMatchObject({
+    subtitles: [{ name: 'A.fr.srt' }],
+  });
+});
+
+it('continues with the next download after a failure', async () => {
+  const test = await createDownloadTest();
+  test.downloader.cutAt(MEGABYTE, 'refused');
+  await startDownloads(test, 'A.mkv', 'B.mkv');
+  await waitForStatus(test, 'done', 1);
+  expect(await waitForStatus(test, 'failed')).toMatchObject({ error: 'refused' });
+});

@@ -13,10 +13,7 @@ export interface NodeCoreBinding extends CoreBinding {
 }
 
 function loadLibrary() {
-  const libraryPath = path.join(
-    process.env.SMB_CORE_BUILD_DIRECTORY ?? BUILD_DIRECTORY,
-    LIBRARY_NAME,
-  );
+  const libraryPath = path.join(BUILD_DIRECTORY, LIBRARY_NAME);
   if (!existsSync(libraryPath)) {
     throw new Error(`${libraryPath} does not exist. Build it with "npm run build:core".`);
   }

@@ -15,6 +15,14 @@ const GUEST: SmbCredentials = { isGuest: true };
 const GUEST_SHARES = { Media: { allowsGuest: true } };
 const DIALECTS: SambaDialect[] = ['SMB2_10', 'SMB3_02', 'SMB3_11'];
 
+async function startSambaForUser(username: string, password: string) {
+  const usernameMapPath = path.join(createTemporaryDirectory(), 'users.map');
+  fs.writeFileSync(usernameMapPath, `${userInfo().username} = ${username}\n`);
+  const samba = await startSamba({ parameters: { 'username map': usernameMapPath } });
+  samba.setPassword(password);
+  return samba;
+}
+
 describe('login', () => {
   it('accepts a domain', async () => {
     const credentials = { ...TEST_LOGIN, domain: 'HOME' };
@@ -25,10 +33,7 @@ describe('login', () => {
 
   it('accepts a user name and password with letters outside ASCII', async () => {
     const credentials = { ...TEST_LOGIN, username: 'josé', password: 'pässwörd 🔑' };
-    const usernameMapPath = path.join(createTemporaryDirectory(), 'users.map');
-    fs.writeFileSync(usernameMapPath, `${userInfo().username} = ${credentials.username}\n`);
-    const samba = await startSamba({ parameters: { 'username map': usernameMapPath } });
-    samba.setPassword(credentials.password);
+    const samba = await startSambaForUser(credentials.username, credentials.password);
     const { smb, sessionId } = await connectCore(samba, { credentials });
 
     expect(await smb.listShares(sessionId)).toEqual(['Media']);
@@ -40,6 +45,22 @@ describe('login', () => {
     const { smb, getLocation } = await connectCore(samba, { credentials: GUEST });
 
     expect((await smb.list(getLocation(''))).entries).toHaveLength(1);
+  });
+
+  it('treats the user name guest without a password as a guest login', async () => {
+    const credentials = { ...TEST_LOGIN, username: 'guest', password: '' };
+    const { smb, getLocation } = await connectCore(await startSamba({ shares: GUEST_SHARES }), {
+      credentials,
+    });
+
+    expect((await smb.list(getLocation(''))).entries).toEqual([]);
+  });
+
+  it('logs a guest in to the Guest account when anonymous access is denied', async () => {
+    const samba = await startSambaForUser('Guest', '');
+    const { smb, getLocation } = await connectCore(samba, { credentials: GUEST });
+
+    expect((await smb.list(getLocation(''))).entries).toEqual([]);
   });
 
   it('reports a guest on a server with mandatory signing as unsupported', async () => {

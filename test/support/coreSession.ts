@@ -10,6 +10,8 @@ import type { Samba } from './samba';
 
 export const MEBIBYTE = 1024 * 1024;
 
+export type SambaAddress = Pick<Samba, 'host' | 'port' | 'shareName'>;
+
 export interface CoreSession extends CoreAdapters {
   sessionId: number;
   getLocation(relativePath: string): SmbLocation;
@@ -32,7 +34,7 @@ export function startCore(): CoreAdapters {
 
 /** The real core, without services, logged in to `samba`. Locations are on its first share. */
 export async function connectCore(
-  samba: Samba,
+  samba: SambaAddress,
   { port = samba.port, credentials = TEST_LOGIN, encryptedShares }: CoreSessionOptions = {},
 ): Promise<CoreSession> {
   const core = startCore();

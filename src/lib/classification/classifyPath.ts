@@ -9,16 +9,19 @@ import type { VideoFile } from './videoFile';
 /** Increment when a rule changes, so that the next crawl classifies unchanged files again. */
 export const CLASSIFIER_VERSION = 1;
 
+const RIP_CONTAINER_PATTERN = /\.(?:mkv|ogm|divx|rmvb|m2ts)$/i;
+
 /** `path` is separated by `/`. `correction` is the user's rule for the file's directory. */
 export function classifyPath(path: string, correction: LibraryKind | null = null): Classification {
   const stem = getFileKind(path) === 'video' ? getStem(path) : getFileName(path);
-  const directory = getDirectoryContext(getParentPath(path));
+  const directory = getDirectoryContext(getParentPath(path), correction);
   const file: VideoFile = {
     stem,
     name: parseName(stem),
     directory,
-    library: correction ?? directory.library,
+    library: directory.library,
     correction,
+    isRipContainer: RIP_CONTAINER_PATTERN.test(path),
   };
   for (const rule of CLASSIFICATION_RULES) {
     const classification = rule(file);

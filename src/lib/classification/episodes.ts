@@ -1,62 +1,119 @@
 import type { DirectoryContext } from './directories';
-import type { EpisodeMarker } from './episodeMarkers';
+import { splitSeasonFromEpisode, type EpisodeMarker } from './episodeMarkers';
 import { findPart } from './parts';
-import { pattern, SEASON_WORD, SEPARATOR } from './patterns';
-import { cleanTitle, createTitleKey, parseEpisodeTitle, parseShowTitle } from './titles';
+import { pattern, SEPARATOR, YEAR } from './patterns';
+import { findSeasonMarker } from './seasons';
+import {
+  cleanTitle,
+  createTitleKey,
+  parseEpisodeTitle,
+  parseMovieTitle,
+  parseShowTitle,
+} from './titles';
 import type { Classification, TitleAndYear } from './types';
-import { createClassification, type VideoFile } from './videoFile';
+import { createClassification, isInShow, type VideoFile } from './videoFile';
 
 const UNKNOWN_SHOW_TITLE = 'Unknown Show';
-const TRAILING_SEASON_PATTERN = pattern`(?:^|[\s.([-])(?:${SEASON_WORD}${SEPARATOR}?|s)(\d{1,2})[\s.\])-]*$`;
+/** An air date or an absolute number between the show's title and the season and episode. */
+const SECOND_NUMBER_PATTERN = pattern`(?:${SEPARATOR}${YEAR}${SEPARATOR}\d\d${SEPARATOR}\d\d\b.* | (?:\s-\s\d{2,4}(?:-\d+)?|\s\d{2,4}-\d{2,4})[\s([-]*)$`;
 /** `S01E01a` and `05.5` are videos of their own beside `S01E01` and `05`. */
 const SUBDIVISION_PATTERN = /^(?:[a-d]|\.\d)(?![\da-z])/i;
+const EPISODE_YEAR_PATTERN = pattern`^[\s.]\(?(${YEAR})(?:[.)]|\s\d|$)`;
+const FIRST_YEAR_SEASON = 1900;
 
-/** Whether `key` is `directoryKey` shortened, or prefixed with a release group. */
-function isAbbreviation(title: string, key: string, directoryKey: string): boolean {
+/** Whether `title` is the directory's title shortened, or prefixed with a release group. */
+function isAbbreviation(title: string, directoryKey: string): boolean {
   if (/^[a-z\d]+-/.test(title)) return true;
-  if (!/^[a-z\d]{2,8}$/.test(key) || title.includes(' ')) return false;
-  return new RegExp([...key].join('.*?')).test(`the${directoryKey}`);
+  return (
+    /^[a-z\d]{2,8}$/i.test(title) &&
+    new RegExp([...title].join('.*?'), 'i').test(`the${directoryKey}`)
+  );
 }
 
+/** The title in the file name wins, unless its directory has a fuller form of it. */
 function resolveShow(named: TitleAndYear, { show, season }: DirectoryContext): TitleAndYear {
   if (show === null || show.title === '') return named;
-  if (named.title === '') return show;
+  if (named.title === '' || named.title === show.title)
+    return { title: show.title, year: named.year ?? show.year };
   const key = createTitleKey(named.title);
   const directoryKey = createTitleKey(show.title);
-  if (key === directoryKey)
+  if (key === directoryKey) {
     return {
       title: named.title.length > show.title.length ? named.title : show.title,
       year: named.year ?? show.year,
     };
+  }
   if (key === `${directoryKey}${show.year}` || `${key}${named.year}` === directoryKey) return show;
   const isQualified = directoryKey.startsWith(key) && /\(\w+\)$/.test(show.title);
   const isShortened =
-    season !== null &&
-    (directoryKey.startsWith(key) || isAbbreviation(named.title, key, directoryKey));
+    season !== null && (directoryKey.startsWith(key) || isAbbreviation(named.title, directoryKey));
   return isQualified || isShortened ? show : named;
 }
 
+/** Reads the show, and the season in `Title Season 2 (2019) - 11`, from the text before a marker. */
+function parsePrefix({ prefix, season }: EpisodeMarker): {
+  show: TitleAndYear;
+  season: number | null;
+} {
+  const seasonMarker = findSeasonMarker(prefix);
+  // In "Series 13 - S01E01", the title only looks like a season.
+  if (
+    !seasonMarker ||
+    (seasonMarker.prefix === '' && season !== null && season !== seasonMarker.season)
+  ) {
+    return {
+      show: parseShowTitle(season === null ? prefix : prefix.replace(SECOND_NUMBER_PATTERN, '')),
+      season,
+    };
+  }
+  // The year after a season is that of the season, which must not split the show.
+  return { show: parseShowTitle(seasonMarker.prefix), season: season ?? seasonMarker.season };
+}
+
 export function describeEpisode({ directory }: VideoFile, marker: EpisodeMarker): Classification {
-  const seasonMatch = TRAILING_SEASON_PATTERN.exec(marker.prefix);
-  const show = resolveShow(parseShowTitle(marker.prefix.slice(0, seasonMatch?.index)), directory);
-  const namedSeason = marker.season ?? (seasonMatch ? Number(seasonMatch[1]) : null);
+  const parsed = parsePrefix(marker);
+  // "[Group] 05 - Title" has no other place for the show.
+  const isTitleLast =
+    parsed.show.title === '' &&
+    directory.show === null &&
+    parsed.season === null &&
+    directory.season === null;
+  const show = isTitleLast ? parseShowTitle(marker.suffix) : resolveShow(parsed.show, directory);
+  const season = parsed.season ?? directory.season;
+  const { episode, endEpisode } =
+    season === null || marker.season !== null ? marker : splitSeasonFromEpisode(marker, season);
   const isNumberedPerDisc = marker.season === null && directory.disc !== null;
   return createClassification({
     type: 'episode',
     title: show.title || UNKNOWN_SHOW_TITLE,
     year: show.year,
-    season: namedSeason ?? directory.season,
-    episode: marker.episode,
-    endEpisode: marker.endEpisode,
-    episodeTitle: parseEpisodeTitle(marker.suffix),
+    season,
+    episode,
+    endEpisode,
+    episodeTitle: isTitleLast ? null : parseEpisodeTitle(marker.suffix),
+    episodeYear: Number(EPISODE_YEAR_PATTERN.exec(marker.suffix)?.[1]) || null,
     airDate: marker.airDate,
     part: findPart(marker.suffix),
     isAmbiguous:
       show.title === '' ||
-      marker.episode === 0 ||
+      episode === 0 ||
       isNumberedPerDisc ||
       SUBDIVISION_PATTERN.test(marker.suffix),
   });
+}
+
+/** Outside a TV library, `Football/Season 2019` and `Open Season 2 (2008)` are no seasons. */
+export function isUnnumberedInSeason(file: VideoFile): boolean {
+  const {
+    name,
+    library,
+    directory: { season },
+  } = file;
+  if (season === null || !isInShow(file)) return false;
+  return (
+    library === 'tv' ||
+    (season < FIRST_YEAR_SEASON && parseMovieTitle(name.text, name.tagIndex).year === null)
+  );
 }
 
 export function describeUnnumberedEpisode({ name, stem, directory }: VideoFile): Classification {

@@ -1,56 +1,71 @@
 import { findPart, splitTrailingPart } from './parts';
+import { pattern } from './patterns';
 import { hasEditionOrLanguageTag, hasSourceTag } from './releaseTags';
-import { isPlaceholderName } from './specialNames';
 import { createTitleKey, findBracketedYear, parseMovieTitle } from './titles';
 import type { Classification } from './types';
 import { createClassification, type VideoFile } from './videoFile';
 
+/** Names that only say that the file is the main video of its directory. */
+const PLACEHOLDER_PATTERN = pattern`^(?:movie|film|video|main|feature|full[\s.]?movie)?$`;
 /** The streams of a DVD or Blu-ray, and the titles of a disc rip. */
-const DISC_STREAM_PATTERN = /^(?:vts \d\d \d|\d{5}|title ?t?\d\d)$/i;
-/** A number or letter after the year, which tells the files of one directory apart. */
-const SEQUENCE_SUFFIX_PATTERN =
-  /^[\s.(-]*(?:\d{1,2}|[a-d])\)?$|\b(?:vol(?:ume)?|day|tape|reel)[\s.]?\d/i;
+const DISC_STREAM_PATTERN = pattern`^(?:vts\s\d\d\s\d|\d{5}|title\s?t?\d\d)$`;
+/** A number or letter that tells apart the files of one title and year. */
+const SEQUENCE_PATTERN = pattern`(?:^|[\s.(-])(?:t?\d{1,3}|[a-d])\)?$ | \b(?:vol(?:ume)?|day|tape|reel|act)[\s.]?\d`;
+/** `group-title-1080p`, the abbreviated file name in the directory of a release. */
+const SCENE_FILE_PATTERN = /^[a-z\d]+-[a-z\d.-]+$/;
 
 function isSameTitle(fileTitle: string, directoryTitle: string): boolean {
   return (
-    isPlaceholderName(fileTitle) || createTitleKey(fileTitle) === createTitleKey(directoryTitle)
+    PLACEHOLDER_PATTERN.test(fileTitle) ||
+    createTitleKey(fileTitle) === createTitleKey(directoryTitle)
   );
 }
 
-export function describeMovie({ name, stem, directory }: VideoFile): Classification {
-  const parsed = parseMovieTitle(name.text, name.tagIndex);
-  const { title, part: titlePart } = splitTrailingPart(parsed.title);
-  const part = titlePart ?? findPart(parsed.suffix) ?? directory.disc;
-  const { movie } = directory;
-  const isScenePrefixed = movie?.isRelease === true && /^[a-z\d]+-[a-z\d.-]+$/.test(name.text);
-  if (
-    movie === null ||
-    (parsed.year !== null &&
-      title !== '' &&
-      !isScenePrefixed &&
-      !isSameTitle(name.text, movie.title))
-  ) {
-    const isAmbiguous = parsed.year === null || SEQUENCE_SUFFIX_PATTERN.test(parsed.suffix);
-    return createClassification({
-      type: 'movie',
-      title: title || parsed.title || stem,
-      year: parsed.year,
-      part,
-      isAmbiguous,
-    });
-  }
+function describeMovieByDirectory(
+  { name, directory }: VideoFile,
+  movie: { title: string; year: number | null },
+  fileTitle: string,
+): Classification {
+  const { text, hasTags } = name;
+  const isNamedAfterMovie = isSameTitle(fileTitle, movie.title) || isSameTitle(text, movie.title);
   const isOnlyVideo =
-    movie.isRelease &&
-    !DISC_STREAM_PATTERN.test(name.text) &&
-    !/[\s.-](?:\d|[a-d])$|\d[a-d]$/.test(title);
+    directory.movie?.isRelease === true &&
+    !DISC_STREAM_PATTERN.test(text) &&
+    (hasTags || !SEQUENCE_PATTERN.test(text));
   return createClassification({
     type: 'movie',
     title: movie.title,
     year: movie.year,
-    part: part ?? (isSameTitle(title, movie.title) ? null : findPart(name.text)),
-    isAmbiguous:
-      movie.year === null ||
-      !(isOnlyVideo || isSameTitle(title, movie.title) || isSameTitle(name.text, movie.title)),
+    part: isNamedAfterMovie ? null : findPart(text),
+    isAmbiguous: movie.year === null || !(isOnlyVideo || isNamedAfterMovie),
+  });
+}
+
+/** The file name wins when it has a title and a year; otherwise the movie's directory does. */
+export function describeMovie(file: VideoFile): Classification {
+  const { name, stem, directory } = file;
+  const parsed = parseMovieTitle(name.text, name.tagIndex);
+  const { title, part: titlePart } =
+    parsed.year === null ? splitTrailingPart(parsed.title) : { title: parsed.title, part: null };
+  const part = titlePart ?? findPart(parsed.suffix) ?? (directory.movie && directory.disc);
+  const isUntitled = PLACEHOLDER_PATTERN.test(title) || DISC_STREAM_PATTERN.test(name.text);
+  const movie = directory.movie ?? (isUntitled && parsed.year === null ? directory.show : null);
+  const isSceneFile = directory.movie?.isRelease === true && SCENE_FILE_PATTERN.test(name.text);
+
+  if (
+    movie &&
+    (parsed.year === null || title === '' || isSceneFile || isSameTitle(name.text, movie.title))
+  ) {
+    const classification = describeMovieByDirectory(file, movie, title);
+    return { ...classification, part: part ?? classification.part };
+  }
+  const isInSequence = part === null && !name.hasTags && SEQUENCE_PATTERN.test(parsed.suffix);
+  return createClassification({
+    type: 'movie',
+    title: title || parsed.title || stem,
+    year: parsed.year,
+    part,
+    isAmbiguous: parsed.year === null || title === '' || isInSequence,
   });
 }
 
@@ -58,24 +73,26 @@ export function hasBracketedYear({ name }: VideoFile): boolean {
   return findBracketedYear(name.text) !== null;
 }
 
-export function isMovieRelease({ name, directory }: VideoFile): boolean {
+export function isMovieRelease({ name, directory, isRipContainer }: VideoFile): boolean {
   if (name.hasTags && (name.isFansub || hasSourceTag(name.text)) && !directory.isPersonal)
     return true;
   const { year, suffix } = parseMovieTitle(name.text, name.tagIndex);
-  if (year === null) return false;
+  if (year === null || /^[\s.-]\d\d[\s.-]\d\d\b/.test(suffix)) return false;
   if (directory.isPersonal) return hasSourceTag(name.text);
-  const isDate = /^[\s.-]\d\d[\s.-]\d\d\b/.test(suffix);
-  const isDotted = /^[^\s.]+(?:\.[^\s.]+){2,}$/.test(name.text);
-  return (
-    !isDate &&
-    (name.hasTags || isDotted || hasEditionOrLanguageTag(suffix.replace(/\b(?:4k|hd)\b/gi, '')))
-  );
+  const wordCount = name.text.includes(' ') ? 0 : name.text.split('.').length;
+  const isDotted = wordCount >= (isRipContainer ? 2 : 3);
+  return name.hasTags || isDotted || hasEditionOrLanguageTag(suffix.replace(/\b(?:4k|hd)\b/gi, ''));
 }
 
 /** `Holiday (2019)/beach.mp4` is not a movie, so the file's name must agree with its directory. */
-export function isInMovieDirectory({ name, directory: { movie, isPersonal } }: VideoFile): boolean {
+export function isInMovieDirectory({
+  name,
+  directory: { movie, isPersonal },
+  stem,
+  isRipContainer,
+}: VideoFile): boolean {
   if (movie === null || isPersonal) return false;
-  if (movie.isRelease || DISC_STREAM_PATTERN.test(name.text)) return true;
+  if (movie.isRelease || isRipContainer || /^vts_/i.test(stem)) return true;
   return isSameTitle(
     splitTrailingPart(parseMovieTitle(name.text, name.tagIndex).title).title,
     movie.title,

@@ -14,10 +14,18 @@ export interface Name {
 
 const DOMAIN = fragment`(?:www\.[\w-]+(?:\.[a-z]{2,6}){1,2} | [\w-]+\.(?:com|org|net))`;
 const WEBSITE_PREFIX_PATTERN = pattern`^(?: [[({]\s*${DOMAIN}\s*[\])}][\s.-]* | ${DOMAIN}\s+-+\s+ )`;
-const GROUP_PREFIX_PATTERN = pattern`^(?:\[(?!${YEAR}\]|s?\d+[ex]\d)[^\]]*\][\s.-]*)+`;
+const GROUP_PREFIX_PATTERN = pattern`^(?:\[(?!${YEAR}\]|s?\d\d?[ex]\d)[^\]]*\][\s.★-]*)+`;
 const BRACKETED_FIELD_PATTERN = /\[([^\]]*)\]/g;
 const CHECKSUM_PATTERN = /[[(][\dA-F]{8}[\])]/i;
 const NON_ASCII_PATTERN = /[^\x20-\x7e]/;
+
+/** Reads a numeral from 1 to 99. */
+function parseChineseNumeral(numeral: string): number {
+  const [first = 0, units] = numeral
+    .split('十')
+    .map((digit) => (digit === '' ? 0 : '一二三四五六七八九'.indexOf(digit) + 1));
+  return units === undefined ? first : (first || 1) * 10 + units;
+}
 
 function normalizePunctuation(text: string): string {
   if (!NON_ASCII_PATTERN.test(text)) return text;
@@ -28,14 +36,18 @@ function normalizePunctuation(text: string): string {
     .replace(/[\u2010-\u2015]/g, '-')
     .replace(/[（）［］０-９]/g, (character) => character.normalize('NFKC'))
     .replace(/【/g, '[')
-    .replace(/】/g, ']');
+    .replace(/】/g, ']')
+    .replace(
+      /第([一二三四五六七八九十]{1,3})(?=[季期集話话])/g,
+      (_marker, numeral: string) => `第${parseChineseNumeral(numeral)}`,
+    );
 }
 
 /** Rewrites `[Group][Title][05][720p]` as `Title - 05 [720p]`. */
 function unwrapBracketedFields(prefix: string): string {
   const fields = Array.from(prefix.matchAll(BRACKETED_FIELD_PATTERN), (match) => match[1] ?? '');
   const numberIndex = fields.findIndex(
-    (field, index) => index > 0 && /^\d{1,3}(?:v\d|\s?end|-\d+)?$/i.test(field),
+    (field, index) => index > 0 && /^\d{1,3}(?:v\d|[\s(]?end\)?|-\d+)?$/i.test(field),
   );
   const titleIndex = numberIndex > 0 ? numberIndex - 1 : Math.min(1, fields.length - 1);
   const tags = fields.slice(Math.max(numberIndex, titleIndex) + 1).map((field) => `[${field}]`);
@@ -43,13 +55,15 @@ function unwrapBracketedFields(prefix: string): string {
 }
 
 export function parseName(rawName: string): Name {
+  const separatorPattern = /^[^\s.]+\+[^\s.]+\+\w/.test(rawName) ? /[_+]/g : /_/g;
   const fullText = normalizePunctuation(rawName)
-    .replace(/_/g, ' ')
+    .replace(separatorPattern, ' ')
     .trim()
     .replace(WEBSITE_PREFIX_PATTERN, '');
   const prefix = GROUP_PREFIX_PATTERN.exec(fullText)?.[0] ?? '';
   const remainder = fullText.slice(prefix.length);
-  const isTitleInPrefix = prefix !== '' && /^(?:$|\(\d{4}\)|\d{4}\.\d{3,4}p)/.test(remainder);
+  const isTitleInPrefix =
+    prefix !== '' && /^(?:$|\(\d{4}\)|\d{4}\.\d{3,4}p|\d{2,3}[\s.]*(?:\[|$))/.test(remainder);
   const text = isTitleInPrefix ? unwrapBracketedFields(prefix) + remainder : remainder;
   const tagIndex = findTagIndex(text);
   return {

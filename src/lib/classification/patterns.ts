@@ -13,11 +13,11 @@ export const YEAR = fragment`(?:19\d\d|20[0-3]\d)`;
 export const SEPARATOR = fragment`[\s.-]`;
 
 export const SEASON_WORD = fragment`(?:
-  seasons? | series | saison | staffel | temporada | temp | stagione | seizoen | s[aä]song | s[æe]song? |
+  seasons? | series | saison | staffel | temporada | temp? | stagione | seizoen | s[aä]song | s[æe]song? |
   sezona? | kausi | [eé]vad | сезон | 시즌 | シーズン
 )`;
 
 export const EPISODE_WORD = fragment`(?:
-  [eé]pis[oó]d(?:e|io)?s? | eps? | folge | aflevering | afl | avsnitt | afsnit | odcinek | jakso |
+  [eé]pis[oó]d(?:e|io|ul)?s? | eps? | folge | aflevering | afl | avsnitt | afsnit | odcinek | jakso |
   cap[ií]tulo | cap | puntata | b[oö]l[uü]m | серия | эпизод
 )`;

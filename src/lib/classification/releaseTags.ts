@@ -5,7 +5,7 @@ const SOURCE_TAG = fragment`
   blu-?ray | (?:bd|br|dvd|hd|web|tv|vhs|sat|dvb|uhd|hddvd|hdtv|cam|ld|dl)[\s.-]?(?:rip|mux|remux) | remux |
   web[\s.-]?dl(?:rip|mux)? | web-?(?:hd|cap) | web(?=[\s.][hx]\.?26) | [hps]dtv | hd-?(?:dvd|cam|ts|tc) | dsr |
   (?:dvd|bd)-?scr | dvd-?[r59] | bd(?:25|50) | telesync | telecine | screener | amzn | dsnp | hmax | atvp |
-  xvid | divx | x\.?26[45]
+  xvid | divx | x\.?26[45] | h\.?26[45](?=-[a-z])
 `;
 
 /** Tags that an export of a home video can carry too. */
@@ -21,7 +21,7 @@ const AMBIGUOUS_TAG = fragment`
   (?:extended|unrated|uncut|theatrical|ultimate|special|collector'?s|limited|criterion|imax|deluxe)
     [\s.](?:edition|cut|version|collection) |
   director'?s[\s.]cut | extended | unrated | uncut | remastered | theatrical | imax | proper | repack | rerip |
-  internal | limited | multi | dubbed | subbed | 3d | 4k | hd | dvd | bd | ws | dl | vff? | vost | ita | eng | rus
+  internal | limited | multi | dubbed | subbed | 3d | 4k | hd | dvd | bd | ws | dl | vff? | vost | ita | eng | rus | dc | pal
 `;
 
 const LANGUAGE_TAG = fragment`
@@ -43,6 +43,11 @@ export function findTagIndex(text: string): number {
 
 export function hasSourceTag(text: string): boolean {
   return SOURCE_TAG_PATTERN.test(text);
+}
+
+/** Whether the source is television, which makes a bare number an episode's. */
+export function hasBroadcastTag(text: string): boolean {
+  return /\b(?:[hps]dtv|tvrip|dsr)\b/i.test(text);
 }
 
 export function hasEditionOrLanguageTag(text: string): boolean {

@@ -1,14 +1,18 @@
 import { normalizeSearchText } from '../text/normalize';
-import { pattern, YEAR } from './patterns';
+import { fragment, pattern, YEAR } from './patterns';
 import { findTagIndex, removeTrailingTags } from './releaseTags';
 import type { TitleAndYear } from './types';
 
-const ANNOTATION_PATTERN = /\[[^\]]*\]|\{[^}]*\}|[[({][^\])}]*$/g;
+const ANNOTATION_PATTERN = /\[[^\]]*\]|\{[^}]*\}|[[({][^\])}]*$|\((?:tv|dvd|bd|vhs)\)/gi;
 const EDGE_PUNCTUATION_PATTERN = /^[\s.,:;|~\])-]+|[\s,:;|~#-]+$/g;
 /** A dot that is not part of an acronym such as `S.W.A.T`. */
 const SEPARATING_DOT_PATTERN = /(?<!(?:^|[\s.])[A-Z])\.|\.(?![A-Z](?:\.|$))/g;
 const TRAILING_ARTICLE_PATTERN = /^(.+), (the|an?)$/i;
-const BRACKETED_YEAR_PATTERN = pattern`[([](?:[^()[\]]*,\s*)?(${YEAR})(?:[\])]|[\s,-](?!\d\d\b)[^()[\]]*[\])])`;
+const MONTH_OR_SEASON = fragment`(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec|spring|summer|autumn|fall|winter|christmas|xmas)[a-z]*\s\d`;
+/** `(1995)`, `[1995 1080p]` and `(Director, 1995)`, but not a date such as `(June 1995)`. */
+const BRACKETED_YEAR_PATTERN = pattern`
+  [([] (?:(?!${MONTH_OR_SEASON})[a-z][^()[\]\d]*\s)? (${YEAR}|18[89]\d) (?:[\s,-](?!\d\d\b)[^()[\]]*)? [\])]
+`;
 const BARE_YEAR_PATTERN = new RegExp(pattern`(?<![^\s.,([-])${YEAR}(?![^\s.,()[\]-])`, 'g');
 const SHOW_YEAR_PATTERN = pattern`[\s.-](${YEAR})[\s.([-]*$`;
 

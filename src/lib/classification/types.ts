@@ -11,6 +11,8 @@ export interface Classification {
   episode: number | null;
   endEpisode: number | null;
   episodeTitle: string | null;
+  /** A year that follows the episode's number. It can differ between the episodes of a show. */
+  episodeYear: number | null;
   /** `YYYY-MM-DD`. */
   airDate: string | null;
   part: number | null;

@@ -11,6 +11,12 @@ export interface VideoFile {
   /** The user's correction, or else the library that the directories name. */
   library: LibraryKind | null;
   correction: LibraryKind | null;
+  /** In a format that no phone or camera writes, such as MKV. */
+  isRipContainer: boolean;
+}
+
+export function isInShow({ library, directory }: VideoFile): boolean {
+  return library === 'tv' || (directory.season !== null && !directory.isPersonal);
 }
 
 export function createClassification(
@@ -24,6 +30,7 @@ export function createClassification(
     episode: fields.episode ?? null,
     endEpisode: fields.endEpisode ?? null,
     episodeTitle: fields.episodeTitle ?? null,
+    episodeYear: fields.episodeYear ?? null,
     airDate: fields.airDate ?? null,
     part: fields.part ?? null,
     isAmbiguous: fields.isAmbiguous ?? false,

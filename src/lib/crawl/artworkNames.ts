@@ -1,6 +1,7 @@
 import type { SmbEntry } from '../../platform/smb';
-import { isSeasonDirectory } from '../classification/directories';
+
 import { pattern } from '../classification/patterns';
+import { findSeasonMarker } from '../classification/seasons';
 import { getFileName, getStem, joinPath } from '../media/paths';
 import type { DirectoryArtwork } from './types';
 
@@ -58,7 +59,9 @@ export function isArtworkName(directoryPath: string, name: string, hasTitle: boo
 }
 
 export function isTitleMarker({ name, isDir }: SmbEntry): boolean {
-  return TITLE_MARKER_PATTERN.test(name) || (isDir && isSeasonDirectory(name));
+  return (
+    TITLE_MARKER_PATTERN.test(name) || (isDir && findSeasonMarker(name.replace(/_/g, ' ')) !== null)
+  );
 }
 
 const DIRECTORY_ARTWORK_PATTERN = new RegExp(

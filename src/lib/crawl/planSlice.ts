@@ -1,6 +1,6 @@
 import type { SmbEntry } from '../../platform/smb';
 import { getDirectoryContext } from '../classification/directories';
-import { isCameraName } from '../classification/specialNames';
+import { isCameraName } from '../classification/cameraNames';
 import { getFileKind, isRawPhoto } from '../media/fileKind';
 import { getExtension, getStem, joinPath } from '../media/paths';
 import { canBeArtwork, getFoldedStem, isArtworkName, parseSidecarName } from './artworkNames';
@@ -100,7 +100,7 @@ export function planSlice(
     }
   }
 
-  const library = directory.correction ?? getDirectoryContext(directory.qualifiedPath).library;
+  const library = getDirectoryContext(directory.qualifiedPath, directory.correction).library;
   const hasTitle =
     titleStems.size > 0 || directory.hasTitleMarker || library === 'movies' || library === 'tv';
   const photos: SlicePlan['photos'] = new Map();

@@ -21,7 +21,7 @@ function hasArtwork({ artwork }: ListedDirectory): boolean {
 }
 
 function isNamedAfter(video: VideoFields, candidate: ListedDirectory): boolean {
-  const { show, movie } = getDirectoryContext(candidate.qualifiedPath);
+  const { show, movie } = getDirectoryContext(candidate.qualifiedPath, candidate.correction);
   const title = video.type === 'movie' ? movie : show;
   return (
     title !== null &&
@@ -36,11 +36,11 @@ function findTitleArtwork(
   directory: ListedDirectory,
   isOnlyTitle: boolean,
 ): DirectoryArtwork {
-  const { season, show } = getDirectoryContext(directory.qualifiedPath);
+  const { season, show } = getDirectoryContext(directory.qualifiedPath, directory.correction);
   const titleDirectory = listArtworkDirectories(directory)
     .filter(hasArtwork)
     .find((candidate) => {
-      const context = getDirectoryContext(candidate.qualifiedPath);
+      const context = getDirectoryContext(candidate.qualifiedPath, candidate.correction);
       if (video.type === 'episode' && context.season !== null) return false;
       const isShowOfSeason =
         video.type === 'episode' &&
@@ -76,7 +76,8 @@ export function resolveVideoArtwork(
       showBackdropPath: null,
     };
   }
-  const isSeasonDirectory = getDirectoryContext(directory.qualifiedPath).season !== null;
+  const isSeasonDirectory =
+    getDirectoryContext(directory.qualifiedPath, directory.correction).season !== null;
   const seasonArtwork = isSeasonDirectory && isOnlyTitle ? directory.artwork : {};
   const seasonKey = `season${video.season ?? 1}` as const;
   return {

@@ -32,8 +32,8 @@ function getEpisodeLabel(classification: Classification): string {
 }
 
 /** The year of a dated episode is that of its air date. */
-export function getVideoYear({ airDate, year }: Classification): number | null {
-  return airDate === null ? year : Number(airDate.slice(0, 4));
+export function getVideoYear({ airDate, year, episodeYear }: Classification): number | null {
+  return airDate === null ? (year ?? episodeYear) : Number(airDate.slice(0, 4));
 }
 
 /** An extra, which is played only from Browse, becomes a home video. */

@@ -1,0 +1,42 @@
+import { pattern, SEASON_WORD, SEPARATOR } from './patterns';
+
+export interface SeasonMarker {
+  season: number;
+  /** The text before the marker. */
+  prefix: string;
+}
+
+const SPECIALS_PATTERN = pattern`^(?:specials?|sp[eé]ciaux|especiales|speciali)$`;
+const NUMBER_WORDS = [
+  'one',
+  'two',
+  'three',
+  'four',
+  'five',
+  'six',
+  'seven',
+  'eight',
+  'nine',
+  'ten',
+];
+const SEASON_PATTERNS = [
+  // 2nd Season, 2ª Temporada, 2. Staffel
+  pattern`(?:^|[\s.([-])(\d{1,2})(?:st|nd|rd|th|[ªºa.]|(?![\s.]series))[\s.]*${SEASON_WORD}(?![a-z]|${SEPARATOR}*\d{1,2}\b)`,
+  // Season 2, S02, Season 2018, Season Two
+  pattern`(?:^|[\s.([-])(?:${SEASON_WORD}${SEPARATOR}?|s(?=\d))(\d{1,2}|\d{4}(?![\s.]\d\d\b)|${NUMBER_WORDS.join('|')})(?![\da-z])`,
+  pattern`第(\d{1,2})[季期]`,
+];
+
+export function findSeasonMarker(text: string): SeasonMarker | null {
+  if (SPECIALS_PATTERN.test(text)) return { season: 0, prefix: '' };
+  for (const candidate of SEASON_PATTERNS) {
+    const match = candidate.exec(text);
+    if (!match) continue;
+    const label = match[1]?.toLowerCase() ?? '';
+    return {
+      season: NUMBER_WORDS.indexOf(label) + 1 || Number(label),
+      prefix: text.slice(0, match.index),
+    };
+  }
+  return null;
+}

@@ -1,7 +1,7 @@
 import { and, desc, eq, inArray, isNotNull, ne, notInArray, sql } from 'drizzle-orm';
 import type { RemoteFile, SharePath } from '../../lib/media/types';
 import type { PhotoMetadata } from '../../lib/photos/photoFile';
-import { toSortTime } from '../../lib/photos/photoTime';
+import { MAX_PHOTO_TIME, toSortTime } from '../../lib/photos/photoTime';
 import type { Database, Queryable } from '../database';
 import { fileEntries } from '../schema/fileEntries';
 import { photos } from '../schema/photos';
@@ -35,10 +35,12 @@ const MONTHS_QUERY = sql`
     SELECT ${Number.MAX_SAFE_INTEGER}, NULL
     UNION ALL
     SELECT (
-      SELECT strftime('%s', max(sortTime) / 1000.0, 'unixepoch', 'start of month') * 1000
+      SELECT 1000 * strftime(
+        '%s', min(max(sortTime), ${MAX_PHOTO_TIME}) / 1000.0, 'unixepoch', 'start of month'
+      )
       FROM photo WHERE sortTime < month.startTime
     ), startTime
-    FROM month WHERE startTime < coalesce(endTime, startTime + 1)
+    FROM month WHERE startTime IS NOT NULL
   )
   SELECT startTime, (SELECT count(*) FROM photo WHERE sortTime >= startTime AND sortTime < endTime)
   FROM month WHERE startTime < endTime`;

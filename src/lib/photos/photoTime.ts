@@ -1,18 +1,21 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
+/** The last day with a four-digit year. A server can report a later modification time. */
+export const MAX_PHOTO_TIME = Date.UTC(9999, 11, 31);
+
 /** The value of `photo.sortTime` for a camera-local `takenAt`. */
 export function toSortTime(takenAt: string): number {
   return Date.parse(`${takenAt}Z`);
 }
 
 export function fromSortTime(sortTime: number): string {
-  return new Date(sortTime).toISOString().slice(0, 19);
+  return new Date(Math.min(sortTime, MAX_PHOTO_TIME)).toISOString().slice(0, 19);
 }
 
 /** The wall-clock time of a photo: `takenAt`, or else its local modification time. */
 export function getPhotoTime(takenAt: string | null | undefined, modifiedAt: number): string {
-  return takenAt ?? format(modifiedAt, "yyyy-MM-dd'T'HH:mm:ss");
+  return takenAt ?? format(Math.min(modifiedAt, MAX_PHOTO_TIME), "yyyy-MM-dd'T'HH:mm:ss");
 }
 
 /** `pattern` is a date-fns pattern without time fields. */

@@ -1,0 +1,32 @@
+import { screen } from '@testing-library/react-native';
+import { createSambaServices } from '../support/createSambaServices';
+import { buildJpeg } from '../support/photos/photoFixtures';
+import { openPhotosTab, pressButton } from '../support/photos/photoScreens';
+import { renderApp } from '../support/renderApp';
+import { startSamba } from '../support/samba';
+
+it('acceptance check 9: Info shows every EXIF field of a photo and a map pin', async () => {
+  const samba = await startSamba();
+  samba.writeFile('Photos/Sydney/IMG_0001.jpg', await buildJpeg({ imageDataLength: 2_400_000 }));
+  await renderApp(await createSambaServices(samba));
+
+  await openPhotosTab();
+  await pressButton(/^IMG_0001\.jpg/);
+  await pressButton('Info');
+
+  expect(await screen.findByTestId('map-pin -33.8750 151.2500')).toBeOnTheScreen();
+  const expectedTexts = [
+    'Tuesday 5 March 2024',
+    'Taken at 10:00',
+    'Canon EOS R6',
+    'RF35mm F1.8 MACRO IS STM',
+    'ƒ/1.8',
+    '1/250 s',
+    '200',
+    'IMG_0001.jpg',
+    '2 MP · 1500 × 1000 · 2.4 MB',
+    'Media/Photos/Sydney',
+    '33.8750° S, 151.2500° E',
+  ];
+  expect(expectedTexts.filter((text) => screen.queryByText(text) === null)).toEqual([]);
+});

@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
   row: {
     minHeight: TOUCH_TARGET_SIZE,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -32,7 +32,8 @@ function Controls(): ReactElement {
   return (
     <Animated.View
       {...FADE_TRANSITIONS}
-      style={overlayStyles.layer}
+      pointerEvents="box-none"
+      style={StyleSheet.absoluteFill}
       onTouchStart={() => showControls(store)}
     >
       <LinearGradient
@@ -58,7 +59,8 @@ function UnlockButton(): ReactElement {
   return (
     <Animated.View
       {...FADE_TRANSITIONS}
-      style={[overlayStyles.layer, styles.unlock, { bottom: margins.bottom + spacing.lg }]}
+      pointerEvents="box-none"
+      style={[StyleSheet.absoluteFill, styles.unlock, { bottom: margins.bottom + spacing.lg }]}
     >
       <Touchable label="Unlock controls" onPress={unlockControls} style={overlayStyles.pill}>
         <Icon name="lock-closed" size={18} />

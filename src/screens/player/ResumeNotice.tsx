@@ -22,6 +22,7 @@ export function ResumeNotice(): ReactElement | null {
   return (
     <Animated.View
       {...FADE_TRANSITIONS}
+      pointerEvents="box-none"
       style={[styles.root, { top: margins.top + TOUCH_TARGET_SIZE + spacing.md }]}
     >
       <Touchable
@@ -46,7 +47,6 @@ const styles = StyleSheet.create({
     left: spacing.lg,
     right: spacing.lg,
     alignItems: 'center',
-    pointerEvents: 'box-none',
   },
   status: { flexShrink: 1 },
 });

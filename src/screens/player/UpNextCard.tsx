@@ -81,7 +81,7 @@ export function UpNextCard({
   areControlsVisible: boolean;
 }): ReactElement | null {
   const video = usePlayerState((state) =>
-    state.autoplaysNext && state.loop === null && getUpNextCountdown(state) !== null
+    state.autoplaysNext && !state.loop?.endSec && getUpNextCountdown(state) !== null
       ? state.nextVideo
       : null,
   );

@@ -63,7 +63,9 @@ export function VideoSurface({ children }: { children: ReactNode }): ReactElemen
           </Animated.View>
         </View>
       </GestureDetector>
-      <Animated.View style={[overlayStyles.layer, controlsStyle]}>{children}</Animated.View>
+      <Animated.View pointerEvents="box-none" style={[StyleSheet.absoluteFill, controlsStyle]}>
+        {children}
+      </Animated.View>
     </>
   );
 }

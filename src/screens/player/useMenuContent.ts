@@ -4,7 +4,7 @@ import { showToast } from '../../ui/Toast';
 import { useControlsState, useControlsStore, type MenuName, type Rotation } from './controlsStore';
 import type { MenuItem } from './MenuRow';
 
-const RATES = [0.5, 0.75, 1, 1.25, 1.5, 1.75, 2];
+const RATES = [0.5, 0.75, 1, 1.25, 1.5, 2];
 const ROTATIONS: Rotation[] = ['landscape', 'any', 'current'];
 const ROTATION_LABELS: Record<Rotation, string> = {
   landscape: 'Landscape',

@@ -190,8 +190,9 @@ export class PlaybackSession {
     const state = this.store.getState();
     const { loop, durationSec } = state;
     if (state.phase === 'ended') return;
-    if (!state.hasEngineStarted) return void this.supervisor.recover('cannotDecode');
-    if (!isNearEnd(state)) return void this.supervisor.recover('incomplete');
+    if (!state.hasEngineStarted || !isNearEnd(state)) {
+      return void this.supervisor.recover(state.videoSize ? 'incomplete' : 'cannotDecode');
+    }
     if (loop !== null && loop.endSec !== null) {
       // An engine that has ended no longer seeks.
       this.store.setState({ positionSec: loop.startSec });

@@ -1,0 +1,164 @@
+import type { Page } from 'playwright-core';
+import type { Scene, SceneContext } from '../scene';
+
+const MOVIE_TITLE = 'Across the Red Sand';
+const EPISODE_TITLE = 'Paper Lanterns';
+const LONG_TITLE =
+  'A Remarkably Long and Entirely Unabridged Account of the Journey to the Other Side of the Mountain and Back Again';
+
+async function openPlayer({ app, navigate }: SceneContext, title: string): Promise<void> {
+  const video = await app.evaluate((handle, videoTitle) => handle.findVideo(videoTitle), title);
+  await navigate('Player', { video });
+}
+
+function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+/** Pausing keeps the controls on screen. */
+async function openPausedPlayer(context: SceneContext, title: string): Promise<void> {
+  await openPlayer(context, title);
+  await pressButton(context.page, 'Pause');
+  await context.page.waitForFunction(() => {
+    const video = document.querySelector('video');
+    return video !== null && video.played.length > 0 && video.paused;
+  });
+}
+
+async function scrubTo(page: Page, ratio: number): Promise<void> {
+  const slider = page.getByRole('slider', { name: 'Position' });
+  const { width = 0, height = 0 } = (await slider.boundingBox()) ?? {};
+  await slider.click({ position: { x: width * ratio, y: height / 2 } });
+}
+
+function getViewport(page: Page): { width: number; height: number } {
+  return page.viewportSize() ?? { width: 0, height: 0 };
+}
+
+/** Holds the picture still without telling the player, as an empty buffer does. */
+function stallVideo(page: Page): Promise<void> {
+  return page.locator('video').evaluate((video: HTMLVideoElement) => void (video.playbackRate = 0));
+}
+
+async function captureError(
+  context: SceneContext,
+  errorTitle: string,
+  step: string,
+): Promise<void> {
+  await context.page.getByRole('heading', { name: errorTitle }).waitFor();
+  await context.capture(step);
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'movie',
+    hasProgress: true,
+    async run(context) {
+      const { page, app, capture } = context;
+      await openPausedPlayer(context, MOVIE_TITLE);
+      await app.evaluate(({ smb }) =>
+        smb.streams.forEach(({ status }) =>
+          status.bufferedRanges.forEach((range) => (range.length *= 0.55)),
+        ),
+      );
+      await capture('resumed');
+      await pressButton(page, 'Subtitles');
+      await capture('subtitles');
+      await page.getByRole('radio', { name: /English/ }).click();
+      await pressButton(page, 'Options');
+      await capture('options');
+      await pressButton(page, /^Speed/);
+      await capture('speed');
+      await page.getByRole('radio', { name: '1.5×' }).click();
+      await scrubTo(page, 0.2);
+      await pressButton(page, 'Set loop start');
+      await scrubTo(page, 0.35);
+      await pressButton(page, 'Set loop end');
+      await scrubTo(page, 0.26);
+      await pressButton(page, 'Fill screen');
+      await capture('loop');
+      await pressButton(page, 'Lock controls');
+      await capture('locked');
+    },
+  },
+  {
+    name: 'episode',
+    async run(context) {
+      const { page, capture } = context;
+      await openPausedPlayer(context, EPISODE_TITLE);
+      await scrubTo(page, 0.995);
+      await page.getByRole('button', { name: 'Cancel Up Next' }).waitFor();
+      await capture('up-next');
+      await pressButton(page, /^Play next/);
+      await page.getByText(/S1 E4/).last().waitFor();
+      await page.getByRole('button', { name: 'Pause' }).waitFor({ state: 'detached' });
+      const { width, height } = getViewport(page);
+      await page.mouse.dblclick(width * 0.85, height / 2, { delay: 40 });
+      await page.getByText('10 sec').waitFor();
+      await capture('controls-hidden');
+
+      await page.mouse.move(width / 2, height * 0.2);
+      await page.mouse.down();
+      await page.mouse.move(width / 2, height * 0.7, { steps: 8 });
+      await capture('swipe');
+      await page.mouse.up();
+      await page.locator('video').waitFor({ state: 'detached' });
+    },
+  },
+  {
+    name: 'waiting',
+    hasUnusualTitles: true,
+    async run(context) {
+      const { page, app, capture } = context;
+      await app.evaluate(({ smb }) => {
+        smb.onRequest = () =>
+          new Promise((resolve) => window.addEventListener('release', () => resolve()));
+      });
+      await openPlayer(context, LONG_TITLE);
+      await page.getByText('Starting…').waitFor();
+      await capture('starting');
+      await app.evaluate(({ smb }) => {
+        smb.onRequest = () => undefined;
+        window.dispatchEvent(new Event('release'));
+      });
+      await page.getByText('Starting…').waitFor({ state: 'detached' });
+      await stallVideo(page);
+      await page.getByText('Buffering…').waitFor();
+      await capture('buffering');
+      await app.evaluate(({ smb }) =>
+        smb.streams.forEach(({ status }) => (status.state = 'reconnecting')),
+      );
+      await page.getByText(/^Reconnecting/).waitFor();
+      await capture('reconnecting');
+    },
+  },
+  {
+    name: 'error',
+    hasProgress: true,
+    async run(context) {
+      const { page, app } = context;
+      const path = await app.evaluate(
+        async (handle, title) => (await handle.findVideo(title)).file?.path ?? '',
+        MOVIE_TITLE,
+      );
+      await app.evaluate(({ server }) => (server.isOnline = false));
+      await openPlayer(context, MOVIE_TITLE);
+      await captureError(context, 'Server offline', 'offline');
+
+      await app.evaluate(({ server, share }, filePath) => {
+        server.isOnline = true;
+        share.addFile(filePath, { size: 4096 });
+      }, path);
+      await pressButton(page, 'Retry');
+      await captureError(context, 'Can’t play this video', 'cannot-decode');
+
+      await app.evaluate(({ share }, filePath) => share.remove(filePath), path);
+      await pressButton(page, 'Retry');
+      await captureError(context, 'File missing', 'missing');
+
+      await app.evaluate(({ server }) => server.passwords.clear());
+      await pressButton(page, 'Retry');
+      await captureError(context, 'Sign-in needed', 'sign-in');
+    },
+  },
+];

@@ -48,7 +48,9 @@ it('restores into an empty app, which then needs only the SMB password', async (
   const { id, host, port, shares } = restored;
   await services.servers.updateLogin(id, { host, port, credentials: TEST_LOGIN });
   await services.crawl.crawlShare(shares[0].id);
-  expect(await services.library.listContinueWatching()).toMatchObject([{ title: 'Film' }]);
+  expect(await services.library.listContinueWatching()).toMatchObject([
+    { video: { title: 'Film' } },
+  ]);
   const beach = { shareId: shares[0].id, path: files[1], size: 1, modifiedAt: 0 };
   expect(await services.crawl.describeVideo(beach)).toMatchObject({ type: 'homeVideo' });
 });

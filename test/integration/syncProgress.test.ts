@@ -24,7 +24,9 @@ it('shows a position saved on one device in Continue Watching of the other', asy
   const { phone, tablet, key } = await createTwoApps();
   await savePosition(phone, key, 2400.125);
   await waitForPosition(tablet, key, 2400.125);
-  expect(await tablet.services.library.listContinueWatching()).toMatchObject([{ title: 'Film' }]);
+  expect(await tablet.services.library.listContinueWatching()).toMatchObject([
+    { video: { title: 'Film' } },
+  ]);
 });
 
 it('synchronises "mark unwatched"', async () => {

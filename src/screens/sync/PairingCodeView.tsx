@@ -32,8 +32,8 @@ export function PairingCodeView({ issuedCode, onRenew }: PairingCodeViewProps): 
   return (
     <View style={styles.content}>
       <Text color="secondaryText">
-        Scan this with the other device’s camera, or type the address and code under Sync in its
-        Settings.
+        Scan this with the other device’s camera, or type the address and code in its Settings,
+        under Sync and backup.
       </Text>
       <View accessible role="img" aria-label="QR code of the pairing link" style={styles.qrCode}>
         <QRCode

@@ -19,8 +19,8 @@ export function PairingIntro(): ReactElement {
         Stop here, continue there
       </Text>
       <Text color="secondaryText" isCentered style={styles.message}>
-        A Homereel server in your home keeps your place in every video on all your devices, and
-        holds backups for a new phone. It is optional and needs no account.
+        An optional Homereel server at home keeps your watch progress the same on all your devices,
+        and holds backups. It never gets your passwords or media.
       </Text>
     </View>
   );

@@ -45,7 +45,7 @@ export function SyncScreen({ navigation, route }: RootScreenProps<'Sync'>): Reac
   const { data: status, isError } = useSyncStatus();
   return (
     <Screen>
-      <ScreenHeader title="Sync" onBack={navigation.goBack} />
+      <ScreenHeader title="Sync and backup" onBack={navigation.goBack} />
       <ScreenColumn>
         {isError && <SyncErrorNotice code="failed" />}
         {status === undefined ? (

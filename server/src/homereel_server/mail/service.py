@@ -19,7 +19,7 @@ def send_pairing_notice(settings: Settings, device_name: str, client_address: st
         f"A new device has paired with your Homereel server at {get_server_url(settings)}.\n\n"
         f"  Name: {device_name}\n"
         f"  Network address: {client_address}\n\n"
-        "If you do not recognise it, remove it in Homereel under Settings > Sync.\n"
+        "If you do not recognise it, remove it in Homereel under Settings > Sync and backup.\n"
     )
     with suppress(DomainError):
         send_mail(settings, "A new device has paired with Homereel", body)

@@ -10,7 +10,7 @@ from homereel_server.pairing.service import CODE_LIFETIME_MINUTES
 
 def format_instructions(server_url: str, code: str) -> str:
     return (
-        "In Homereel, open Settings > Sync and enter:\n\n"
+        "In Homereel, open Settings > Sync and backup and enter:\n\n"
         f"  Address: {server_url}\n"
         f"  Pairing code: {code}\n\n"
         f"Or open this link on the device: {build_pairing_link(server_url, code)}\n"

@@ -1,0 +1,119 @@
+import type { Page } from 'playwright-core';
+import { createTestServices } from '../../../test/support/createTestServices';
+import { startSyncServer, type SyncServer } from '../../../test/support/syncServer';
+import type { Scene } from '../scene';
+
+const LONG_DEVICE_NAME = 'The old tablet on the shelf in the living room 居間のタブレット';
+
+function startPreviewSyncServer(): Promise<SyncServer> {
+  return startSyncServer({
+    HOMEREEL_CORS_ORIGIN_REGEX: String.raw`http://(localhost|127\.0\.0\.1):\d+`,
+  });
+}
+
+/** Pairs another app instance, which then makes a backup. */
+async function pairOtherDevice(server: SyncServer, deviceName: string): Promise<void> {
+  const { sync } = (await createTestServices()).services;
+  await server.pairApp(sync, deviceName);
+  await sync.createBackup();
+}
+
+function clickButton(page: Page, name: string): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'pairing',
+    hasProgress: true,
+    async run({ page, navigate, capture }) {
+      const server = await startPreviewSyncServer();
+      await navigate('Sync');
+      await capture('unpaired');
+      await clickButton(page, 'Pair');
+      await page.getByText('Enter an address').waitFor();
+      await capture('invalid');
+      await page.getByLabel('Sync server address').fill(server.url);
+      await page.getByLabel('Pairing code').fill((await server.issueCode()).toLowerCase());
+      await clickButton(page, 'Pair');
+      await page.getByText('Up to date').waitFor();
+      await page.getByText('No backups yet').waitFor();
+      await capture('paired');
+
+      await clickButton(page, 'Pair another device');
+      await page.getByText(/expires in/).waitFor();
+      await capture('code');
+      await pairOtherDevice(server, LONG_DEVICE_NAME);
+      await page.getByText(/is paired$/).waitFor();
+      await capture('code-used');
+      await clickButton(page, 'Done');
+      await page.getByText(`Backup of ${LONG_DEVICE_NAME}`).waitFor();
+      await capture('full');
+
+      await clickButton(page, LONG_DEVICE_NAME);
+      await capture('device-menu');
+      await clickButton(page, 'Rename');
+      await page.getByLabel('Name', { exact: true }).fill('Tablet');
+      await capture('rename');
+      await clickButton(page, 'Save');
+      await page.getByText('Backup of Tablet').waitFor();
+      await page.getByRole('button', { name: 'Unpair this device' }).scrollIntoViewIfNeeded();
+      await capture('bottom');
+      await clickButton(page, 'Unpair this device');
+      await capture('unpair');
+    },
+  },
+  {
+    name: 'failures',
+    expectedErrors: /Failed to load resource|WebSocket connection/,
+    async run({ page, app, navigate, capture }) {
+      const server = await startPreviewSyncServer();
+      await navigate('Sync', { url: server.url });
+      await page.getByLabel('Sync server address').fill(server.url);
+      await page.getByLabel('Pairing code').fill('WRNG-CODE');
+      await clickButton(page, 'Pair');
+      await page.getByText('Wrong or expired code').scrollIntoViewIfNeeded();
+      await capture('wrong-code');
+      await clickButton(page, 'Dismiss');
+      await page.getByLabel('Pairing code').fill(await server.issueCode());
+      await clickButton(page, 'Pair');
+      await page.getByText('Up to date').waitFor();
+
+      await clickButton(page, 'Back');
+      await server.stop();
+      await app.evaluate(({ services }) => services.playback.setWatched(['movie:film:2019'], true));
+      await navigate('Sync');
+      await page.getByText('Devices could not be loaded').waitFor();
+      await capture('offline');
+
+      await server.start();
+      await app.evaluate(async ({ services: { sync } }) => {
+        const [device] = await sync.listDevices();
+        await sync.revokeDevice(device?.id ?? '');
+        await sync.synchronize().catch(() => undefined);
+      });
+      await page.getByText('This device is no longer paired').waitFor();
+      await capture('revoked');
+    },
+  },
+  {
+    name: 'restore',
+    start: 'freshInstall',
+    async run({ page, navigate, capture }) {
+      const server = await startPreviewSyncServer();
+      await pairOtherDevice(server, 'Old phone');
+      await navigate('Sync', { url: server.url, code: await server.issueCode() });
+      await page.getByText('Pair with this server?').waitFor();
+      await capture('link');
+      await clickButton(page, 'Pair this device');
+      await clickButton(page, 'Backup of Old phone');
+      await capture('menu');
+      await clickButton(page, 'Restore on this device');
+      await page.getByText('Restore this backup?').waitFor();
+      await capture('confirmation');
+      await clickButton(page, 'Restore');
+      await page.getByLabel('Password', { exact: true }).waitFor();
+      await capture('password');
+    },
+  },
+];

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { haptics } from './haptics';
 import { Icon, type IconName } from './Icon';
 import { IconTile, type Tone } from './IconTile';
+import { SwitchTrack } from './SwitchTrack';
 import { Text } from './Text';
-import { useColors } from './theme';
-import { mediaColors, spacing } from './tokens';
+import { spacing } from './tokens';
 import { Touchable } from './Touchable';
 
 interface RowContentProps {
@@ -86,57 +86,43 @@ interface ToggleRowProps extends RowContentProps {
   isDisabled?: boolean;
 }
 
-export function SwitchRow({
+function ToggleRow({
+  role,
   isOn,
   onChange,
   isDisabled,
   ...content
-}: ToggleRowProps): ReactElement {
-  const colors = useColors();
-  return (
-    <View style={styles.row}>
-      <RowContent {...content} />
-      <Switch
-        aria-label={content.title}
-        value={isOn}
-        disabled={isDisabled}
-        onValueChange={onChange}
-        trackColor={{ true: colors.accent, false: colors.switchTrack }}
-        ios_backgroundColor={colors.switchTrack}
-        thumbColor={mediaColors.text}
-      />
-    </View>
-  );
-}
-
-export function CheckboxRow({
-  isOn,
-  onChange,
-  isDisabled,
-  ...content
-}: ToggleRowProps): ReactElement {
-  function toggleSelection(): void {
+}: ToggleRowProps & { role: 'switch' | 'checkbox' }): ReactElement {
+  function toggleValue(): void {
     haptics.signalSelection();
     onChange(!isOn);
   }
   return (
     <Touchable
-      role="checkbox"
+      role={role}
       aria-checked={isOn}
       label={content.title}
       accessibilityHint={content.hint}
       disabled={isDisabled}
-      onPress={toggleSelection}
+      onPress={toggleValue}
       style={styles.row}
     >
       <RowContent {...content} />
-      <Icon
-        name={isOn ? 'checkmark-circle' : 'ellipse-outline'}
-        size={26}
-        color={isOn ? 'accentText' : 'secondaryText'}
-      />
     </Touchable>
   );
+}
+
+export function SwitchRow(props: ToggleRowProps): ReactElement {
+  return <ToggleRow {...props} role="switch" trailing={<SwitchTrack isOn={props.isOn} />} />;
+}
+
+export function CheckboxRow(props: ToggleRowProps): ReactElement {
+  const mark = props.isOn ? (
+    <Icon name="checkmark-circle" size={26} color="accentText" />
+  ) : (
+    <Icon name="ellipse-outline" size={26} color="secondaryText" />
+  );
+  return <ToggleRow {...props} role="checkbox" trailing={mark} />;
 }
 
 const styles = StyleSheet.create({

@@ -28,7 +28,7 @@ it('says so when the server does not allow guests', async () => {
   const { server } = await openConnect();
   server.allowsGuest = false;
 
-  fireEvent(await screen.findByLabelText('Connect as guest'), 'valueChange', true);
+  fireEvent.press(await screen.findByRole('switch', { name: 'Connect as guest' }));
   await pressButton('Connect');
 
   expect(await screen.findByText('This server does not allow guests')).toBeVisible();

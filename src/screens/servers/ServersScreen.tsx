@@ -60,8 +60,7 @@ export function ServersScreen({ navigation }: RootScreenProps<'Servers'>): React
             </Text>
           )}
           <Text color="secondaryText" isCentered style={styles.tagline}>
-            Choose the NAS or computer that holds your videos and photos. Homereel only ever reads
-            from it.
+            Choose the NAS or computer with your videos and photos. Homereel only reads from it.
           </Text>
         </View>
 

@@ -10,7 +10,10 @@ export function PrivacyScreen({ navigation }: RootScreenProps<'Privacy'>): React
     <Screen>
       <ScreenHeader title="Privacy" onBack={navigation.goBack} />
       <ScreenColumn>
-        <Text variant="display">No account. No tracking. No adverts.</Text>
+        <Text color="secondaryText">
+          Homereel has no account, no tracking and no adverts. This page is its whole privacy
+          statement.
+        </Text>
         <Section title="Your data">
           <ListRow
             icon="eye-outline"

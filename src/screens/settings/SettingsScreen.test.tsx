@@ -15,7 +15,7 @@ async function openSettings(prepareServer = () => undefined) {
 it('stores a changed preference', async () => {
   const { adapters } = await openSettings();
 
-  fireEvent(await screen.findByLabelText('Wi-Fi only'), 'valueChange', false);
+  fireEvent.press(await screen.findByRole('switch', { name: 'Wi-Fi only' }));
 
   await waitFor(async () =>
     expect(JSON.parse(await adapters.settingsStore.getItem('preferences'))).toMatchObject({

@@ -59,7 +59,7 @@ function waitUntilSettled(page: Page): Promise<void> {
     observer.observe(document.body, { childList: true, subtree: true, attributeFilter: ['src'] });
     while (performance.now() < Math.min(changedAt + quietMs, startedAt + maxMs)) {
       await new Promise((resolve) => setTimeout(resolve, 20));
-      if (window.homereel?.isImagingBusy()) changedAt = performance.now();
+      if (window.homereel?.hasPendingJobs()) changedAt = performance.now();
     }
     observer.disconnect();
   }, SETTLE_TIMES);

@@ -1,12 +1,12 @@
 /// <reference types="expo/types/metro-require" />
 import { Asset } from 'expo-asset';
-import type { DemoFile } from '../demo/listDemoFiles';
-import { listDemoFiles } from '../demo/listDemoFiles';
+import { listDemoFiles, type DemoFile } from '../demo/listDemoFiles';
 import { CHUNK_SIZE, readFakeFile } from '../fake-smb/fakeFile';
 import type { FakeServer } from '../fake-smb/fakeServer';
 import type { FakeShare } from '../fake-smb/fakeShare';
 import { FakeSmbClient } from '../fake-smb/fakeSmbClient';
 import type { PublishStream } from '../fake-smb/streamPublisher';
+import { trackJob } from './pendingJobs';
 
 export const DEMO_SHARE_NAME = 'Media';
 const LATENCY_MS = 4;
@@ -37,7 +37,7 @@ export function addDemoFiles(share: FakeShare, files: DemoFile[]): void {
 
 /** A NAS with the demo share, and a computer with an empty share for guests. */
 export function createDemoNetwork(): DemoNetwork {
-  const smb = new FakeSmbClient(publishBlobStream);
+  const smb = new FakeSmbClient(trackJob(publishBlobStream));
   smb.latencyMs = LATENCY_MS;
 
   const server = smb.addServer('Home NAS', 'nas.local');

@@ -6,22 +6,7 @@ import type {
   VideoProbe,
 } from '../../src/platform/imaging';
 import type { FileStore } from '../../src/platform/storage';
-
-let pendingJobCount = 0;
-
-/** Whether an image or a frame is being decoded, which a screenshot should wait for. */
-export function isImagingBusy(): boolean {
-  return pendingJobCount > 0;
-}
-
-function trackJob<Request, Result>(
-  run: (request: Request) => Promise<Result>,
-): (request: Request) => Promise<Result> {
-  return (request) => {
-    pendingJobCount += 1;
-    return run(request).finally(() => (pendingJobCount -= 1));
-  };
-}
+import { trackJob } from './pendingJobs';
 
 async function writeResizedImage(
   files: FileStore,

@@ -16,8 +16,9 @@ import { connectToBridge } from './connectToBridge';
 import { addDemoFiles, createDemoNetwork } from './demoNetwork';
 import { loadBrowserFileStore } from './fileStore';
 import { HtmlVideoView } from './HtmlVideoView';
-import { createCanvasImageResizer, createVideoElementProbe, isImagingBusy } from './imaging';
+import { createCanvasImageResizer, createVideoElementProbe } from './imaging';
 import { showLoginHint } from './loginHint';
+import { hasPendingJobs } from './pendingJobs';
 import { seedLibrary } from './seedLibrary';
 import { simulateTextScale } from './textScale';
 
@@ -87,7 +88,7 @@ export async function preparePreview(parameters: URLSearchParams): Promise<Previ
         services,
         downloader,
         files,
-        isImagingBusy,
+        hasPendingJobs,
         navigation: navigationRef,
         findVideo: (title) => findVideo(services, title),
       };

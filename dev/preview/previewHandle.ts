@@ -14,7 +14,7 @@ export interface PreviewHandle
   downloader: FakeDownloader;
   files: TransferFileStore;
   navigation: NavigationContainerRef<RootStackParams>;
-  isImagingBusy(): boolean;
+  hasPendingJobs(): boolean;
   /** Finds a movie, episode or home video by its own title. */
   findVideo(title: string): Promise<Video>;
 }

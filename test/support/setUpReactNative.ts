@@ -1,10 +1,11 @@
 import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
+import { setUpTests } from 'react-native-reanimated';
 
 const ASYNC_QUERY_TIMEOUT_MS = 20_000;
 
 configure({ asyncUtilTimeout: ASYNC_QUERY_TIMEOUT_MS });
-require('react-native-reanimated').setUpTests();
+setUpTests();
 
 // React Query's cache timers last for minutes, and would keep Jest from exiting.
 timeoutManager.setTimeoutProvider({
@@ -16,10 +17,10 @@ timeoutManager.setTimeoutProvider({
 
 jest.mock(
   'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-keyboard-controller', () =>
-  require('react-native-keyboard-controller/jest'),
+  jest.requireActual('react-native-keyboard-controller/jest'),
 );
 
 // FlashList mounts no item until it has measured itself, and Jest performs no layout.

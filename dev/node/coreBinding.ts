@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
+import { promisify } from 'node:util';
 import koffi from 'koffi';
 import type { CoreBinding } from '../../modules/smb/src/coreBinding';
 import { SmbError } from '../../src/lib/errors/smbError';
@@ -8,8 +9,8 @@ const LIBRARY_NAME = process.platform === 'darwin' ? 'libsmb_core.dylib' : 'libs
 const BUILD_DIRECTORY = path.resolve(__dirname, '../../modules/smb/core/build');
 
 export interface NodeCoreBinding extends CoreBinding {
-  /** Cancels the pending requests and stops the core's threads, so that the process can exit. */
-  close(): void;
+  /** Cancels the pending requests and stops the core's threads. Await it before `process.exit`. */
+  close(): Promise<void>;
 }
 
 function loadLibrary() {
@@ -43,6 +44,17 @@ export function createCoreBinding(): NodeCoreBinding {
   // The core's threads are invisible to the event loop, which would otherwise end mid-request.
   const keepAliveTimer = setInterval(() => {}, 2 ** 30);
 
+  let destruction: Promise<void> | undefined;
+
+  async function destroyClient(): Promise<void> {
+    const destroyedClient = client;
+    client = null;
+    // Asynchronous, because the core waits for its last events, which need this thread.
+    await promisify(library.destroyClient.async)(destroyedClient);
+    koffi.unregister(callback);
+    clearInterval(keepAliveTimer);
+  }
+
   return {
     submitRequest(requestId, requestJson) {
       if (!client) throw new SmbError('cancelled', 'the core is closed');
@@ -54,12 +66,6 @@ export function createCoreBinding(): NodeCoreBinding {
     addEventListener(listener) {
       listeners.push(listener);
     },
-    close() {
-      if (!client) return;
-      clearInterval(keepAliveTimer);
-      // Asynchronous, because the core waits for its last events, which need this thread.
-      library.destroyClient.async(client, () => koffi.unregister(callback));
-      client = null;
-    },
+    close: () => (destruction ??= destroyClient()),
   };
 }

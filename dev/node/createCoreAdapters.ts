@@ -8,7 +8,7 @@ export interface CoreAdapters {
   smb: SmbClient;
   downloader: Downloader;
   /** The process keeps running until this is called. */
-  close(): void;
+  close(): Promise<void>;
 }
 
 const discoverNoServers: DiscoverServers = () => () => {};

@@ -123,3 +123,23 @@ it.each<SambaDialect>(['SMB2_02', 'SMB3_11'])(
     expect(isSameBytes(fs.readFileSync(request.finalPath), content)).toBe(true);
   },
 );
+
+it('browses, crawls, plays and downloads at once on a share that allows one connection', async () => {
+  const samba = await startSamba({ shares: { Media: { parameters: { 'max connections': '1' } } } });
+  const content = writeRandomFile(samba, 'Film.mkv', 3 * MEBIBYTE);
+  const { smb, downloader, getLocation, createTransferRequest } = await connectCore(samba);
+
+  const [stream, request, ...pages] = await Promise.all([
+    smb.openStream(getLocation('Film.mkv'), { purpose: 'playback' }),
+    createTransferRequest('Film.mkv'),
+    ...Array.from({ length: 30 }, () => smb.list(getLocation(''), { priority: 'background' })),
+  ]);
+  const [streamedBytes] = await Promise.all([
+    fetchRange(stream.url, '0-'),
+    downloader.transferFile(request),
+  ]);
+
+  expect(pages.flatMap(({ entries }) => entries)).toHaveLength(30);
+  expect(isSameBytes(streamedBytes, content)).toBe(true);
+  expect(isSameBytes(fs.readFileSync(request.finalPath), content)).toBe(true);
+});

@@ -32,6 +32,9 @@ async function runCoreTests([program = '', ...programArguments]: string[]): Prom
     plain: await startServer({ shares }),
     signed: await startServer({ shares, requiresSigning: true }),
     encrypted: await startServer({ shares: { Media: { directory, requiresEncryption: true } } }),
+    twoConnections: await startServer({
+      shares: { Media: { directory, parameters: { 'max connections': '2' } } },
+    }),
   };
   const env = { ...process.env, SAMBA_FIXTURE: JSON.stringify({ filmPath, logins }) };
   const [exitCode] = await once(

@@ -26,50 +26,61 @@ function getImageQuery(
   });
 }
 
+function getMetadataQuery(photos: PhotoService, file: RemoteFile) {
+  return queryOptions({
+    queryKey: ['photoMetadata', ...getFileKey(file)],
+    queryFn: ({ signal }) => photos.getMetadata(file, signal),
+    meta: { invalidatedBy: ['serverRecovered'] },
+  });
+}
+
+interface PhotoImage {
+  /** Null for a file that cannot be decoded; undefined while it loads and after an `error`. */
+  image: CachedImage | null | undefined;
+  error: Error | null;
+  isLoading: boolean;
+  retry(): void;
+}
+
 /**
- * `data` is null for a file that cannot be decoded. Unmounting or a new file cancels the work.
- * While it is not enabled, it still returns what another hook has loaded.
+ * Unmounting or a new file cancels the work. While it is not enabled, it still returns what
+ * another hook has loaded.
  */
 export function usePhotoImage(
   file: RemoteFile,
   rendition: Rendition,
   isEnabled = true,
-): UseQueryResult<CachedImage | null> {
+): PhotoImage {
   const priority = rendition === 'thumbnail' ? 'visible' : 'urgent';
-  return useQuery({
-    ...getImageQuery(useServices().photos, file, rendition, priority),
-    enabled: isEnabled,
-  });
+  const query = getImageQuery(useServices().photos, file, rendition, priority);
+  const { data, error, isLoading, refetch } = useQuery({ ...query, enabled: isEnabled });
+  // A cached image never fails to load, so an earlier result names a file that is gone.
+  return { image: error ? undefined : data, error, isLoading, retry: () => void refetch() };
 }
 
 /** Null while it loads and when there is none. */
 export function usePhotoThumbnail(file: RemoteFile): string | null {
-  return usePhotoImage(file, 'thumbnail').data?.uri ?? null;
+  return usePhotoImage(file, 'thumbnail').image?.uri ?? null;
 }
 
-/** Loads the `screen` rendition of `files`. Disabling it does not cancel work that has started. */
+/** Loads what the viewer shows of `files`. Disabling it does not cancel work that has started. */
 export function usePhotoPrefetch(files: RemoteFile[], isEnabled: boolean): void {
   const { photos } = useServices();
+  const queries = files.flatMap((file) => [
+    getImageQuery(photos, file, 'screen', 'visible'),
+    getMetadataQuery(photos, file),
+  ]);
   useQueries({
-    queries: files.map((file) => ({
-      ...getImageQuery(photos, file, 'screen', 'visible'),
-      enabled: isEnabled,
-    })),
+    queries: queries.map((query) => ({ ...query, enabled: isEnabled })),
     combine: () => null,
   });
 }
 
 export function usePhotoMetadata(
   file: RemoteFile,
-  isEnabled = true,
+  isEnabled: boolean,
 ): UseQueryResult<PhotoMetadata> {
-  const { photos } = useServices();
-  return useQuery({
-    queryKey: ['photoMetadata', ...getFileKey(file)],
-    queryFn: ({ signal }) => photos.getMetadata(file, signal),
-    meta: { invalidatedBy: ['serverRecovered'] },
-    enabled: isEnabled,
-  });
+  return useQuery({ ...getMetadataQuery(useServices().photos, file), enabled: isEnabled });
 }
 
 export function usePhotoCompanions(file: RemoteFile): PhotoCompanions | undefined {

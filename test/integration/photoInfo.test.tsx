@@ -1,9 +1,15 @@
 import { screen } from '@testing-library/react-native';
+import { readUri } from '../../dev/node/readUri';
 import { createSambaServices } from '../support/createSambaServices';
 import { buildJpeg } from '../support/photos/photoFixtures';
 import { openPhotosTab, pressButton } from '../support/photos/photoScreens';
 import { renderApp } from '../support/renderApp';
 import { startSamba } from '../support/samba';
+
+// Ranged reads use `fetch`, which jest-expo replaces with a mock that reaches no socket.
+beforeAll(() => {
+  globalThis.fetch = async (url) => new Response(await readUri(String(url)));
+});
 
 it('acceptance check 9: Info shows every EXIF field of a photo and a map pin', async () => {
   const samba = await startSamba();

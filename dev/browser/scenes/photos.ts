@@ -25,18 +25,30 @@ function addSpecialFiles({ share }: DemoNetwork): void {
   );
 }
 
+/** Copies of movie backdrops, which have no EXIF date to override their modification time. */
 function addYearsOfPhotos({ share }: DemoNetwork): void {
+  const backdrops = [
+    'Across the Red Sand (2021)',
+    'Afterglow Avenue (2019)',
+    'Blue Hour Crossing (2022)',
+    'Cold Water Summit (2018)',
+    'Monsoon Harvest (2019)',
+    'Otter Island (2020)',
+    'The Courtyard Sun (2023)',
+  ].map((movie) => share.getFile(`Movies/${movie}/fanart.jpg`));
   for (let index = 0; index < 4000; index += 1) {
-    const source = share.getFile(`Photos/2025/Mountain lakes/IMG_490${(index * 5) % 8}.jpg`);
+    const source = backdrops[index % backdrops.length];
     const modifiedAt = Date.UTC(2023, 8, 1) - index * 86_400_000;
-    share.addFile(`Photos/Archive/${Math.floor(index / 500)}/Scan ${index}.png`, {
+    share.addFile(`Photos/Archive/${Math.floor(index / 500)}/Scan ${index}.jpg`, {
       ...source,
       modifiedAt,
     });
   }
 }
 
-async function openTimeline({ page }: SceneContext): Promise<void> {
+/** Crawls first, to index what `beforeLaunch` changed. */
+async function openTimeline({ page, app }: SceneContext): Promise<void> {
+  await app.evaluate(({ services }) => services.crawl.crawlAllShares());
   await page.getByRole('tab', { name: 'Photos' }).click();
 }
 
@@ -84,9 +96,6 @@ export const scenes: Scene[] = [
       await context.capture('top');
       await scrollTimeline(context, 700);
       await context.capture('scrolled');
-      await takeServerOffline(context);
-      await scrollTimeline(context, 5000);
-      await context.capture('offline');
     },
   },
   {
@@ -94,9 +103,7 @@ export const scenes: Scene[] = [
     beforeLaunch: addYearsOfPhotos,
     async run(context) {
       const { page, app, capture } = context;
-      await app.evaluate(({ services }) =>
-        services.events.emit('playerActivityChanged', { isActive: true }),
-      );
+
       await openTimeline(context);
       await page.getByRole('heading', { name: 'September 2025' }).waitFor();
       await scrollTimeline(context, 900);
@@ -124,7 +131,7 @@ export const scenes: Scene[] = [
       await capture('raw');
       await page.getByRole('button', { name: 'Info' }).click();
       await capture('info');
-      await page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 4, y: 4 } });
+      await page.keyboard.press('Escape');
       await page.getByText('Aperture').waitFor({ state: 'detached' });
       await dragFromCentre(context, -(page.viewportSize()?.width ?? 0) * 0.7, 0);
       await page.mouse.up();
@@ -171,8 +178,9 @@ export const scenes: Scene[] = [
       await openViewer(context, 'IMG_4903.jpg');
       await capture('thumbnail');
       await app.evaluate(({ services }) => services.thumbnails.clearCache());
-      await page.getByRole('button', { name: 'Close' }).click();
       await capture('uncached');
+      await page.getByRole('button', { name: 'Close' }).click();
+      await capture('timeline');
     },
   },
 ];

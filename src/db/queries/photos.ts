@@ -141,3 +141,10 @@ export async function updatePhotoMetadata(
     .set({ ...metadata, sortTime, metadataState: metadata ? 'read' : 'failed' })
     .where(eq(photos.id, photoId));
 }
+
+export async function requeueFailedPhotos(database: Queryable): Promise<void> {
+  await database
+    .update(photos)
+    .set({ metadataState: 'pending' })
+    .where(eq(photos.metadataState, 'failed'));
+}

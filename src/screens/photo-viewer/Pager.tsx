@@ -37,23 +37,24 @@ export function Pager({
   const galleryRef = useRef<GalleryRefType>(null);
   const galleryIndex = useRef(index);
   const [zoomedIndex, setZoomedIndex] = useState<number | null>(null);
-  const isFollowing = useRef(false);
+  const isSwiping = useRef(false);
 
   // Follows an index that was chosen elsewhere, as on the filmstrip.
   useEffect(() => {
     if (galleryIndex.current === index) return;
     galleryIndex.current = index;
-    isFollowing.current = true;
+    isSwiping.current = false;
     galleryRef.current?.setIndex(index);
   }, [index]);
 
+  const handlePanStart = useCallback(() => {
+    isSwiping.current = true;
+  }, []);
+
   const handleIndexChange = useCallback(
     (newIndex: number) => {
-      // The gallery echoes `setIndex` late, when the filmstrip may have moved on.
-      if (isFollowing.current) {
-        isFollowing.current = newIndex !== galleryIndex.current;
-        return;
-      }
+      // The gallery also echoes `setIndex`, late, when the filmstrip may have moved on.
+      if (!isSwiping.current) return;
       galleryIndex.current = newIndex;
       onIndexChange(newIndex);
     },
@@ -100,6 +101,7 @@ export function Pager({
         tapOnEdgeToItem={false}
         snapTimingConfig={SNAP_TIMING}
         onIndexChange={handleIndexChange}
+        onPanStart={handlePanStart}
         onTap={onTap}
         onZoomBegin={setZoomedIndex}
         onVerticalPull={onVerticalPull}

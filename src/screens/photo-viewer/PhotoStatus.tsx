@@ -24,7 +24,7 @@ function useProblem(file: RemoteFile): Problem | null {
   const navigation = useNavigation();
   const server = useShareServer(file.shareId);
   const serverCheck = useCheckServer();
-  const { data: image, error, refetch } = usePhotoImage(file, 'screen');
+  const { image, error, retry } = usePhotoImage(file, 'screen');
   if (image === null) {
     return {
       icon: 'image-outline',
@@ -41,7 +41,7 @@ function useProblem(file: RemoteFile): Problem | null {
     return { icon: 'key-outline', title, message, action: { label: 'Sign in', onPress } };
   }
   if (server && code === 'unreachable') {
-    const onPress = (): void => serverCheck.mutate(server.id, { onSettled: () => void refetch() });
+    const onPress = (): void => serverCheck.mutate(server.id, { onSettled: retry });
     return {
       icon: 'cloud-offline-outline',
       title: 'Server offline',
@@ -57,7 +57,7 @@ function useProblem(file: RemoteFile): Problem | null {
     icon: 'alert-circle-outline',
     title,
     message,
-    action: { label: 'Try again', onPress: () => void refetch() },
+    action: { label: 'Try again', onPress: retry },
   };
 }
 
@@ -65,8 +65,8 @@ function useProblem(file: RemoteFile): Problem | null {
 export function EmptyPageStatus({ file }: { file: RemoteFile }): ReactElement | null {
   const styles = useStyles();
   const problem = useProblem(file);
-  const thumbnail = usePhotoImage(file, 'thumbnail').data;
-  const screenImage = usePhotoImage(file, 'screen').data;
+  const thumbnail = usePhotoImage(file, 'thumbnail').image;
+  const screenImage = usePhotoImage(file, 'screen').image;
   if (thumbnail || screenImage) return null;
   if (problem) return <EmptyState {...problem} style={styles.emptyState} />;
   return <ActivityIndicator aria-label="Loading photo" color={mediaColors.secondaryText} />;
@@ -76,7 +76,7 @@ export function EmptyPageStatus({ file }: { file: RemoteFile }): ReactElement | 
 export function ThumbnailOnlyNotice({ file }: { file: RemoteFile }): ReactElement | null {
   const styles = useStyles();
   const problem = useProblem(file);
-  const thumbnail = usePhotoImage(file, 'thumbnail').data;
+  const thumbnail = usePhotoImage(file, 'thumbnail').image;
   if (!thumbnail || !problem) return null;
   return (
     <View style={styles.notice}>

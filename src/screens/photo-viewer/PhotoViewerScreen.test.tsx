@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import type { FakeFileOptions } from '../../../dev/fake-smb/fakeShare';
 import { crawlFakeShare } from '../../../test/support/crawlFakeShare';
 import { buildJpeg, RAW_BUILDERS } from '../../../test/support/photos/photoFixtures';
@@ -44,6 +45,14 @@ async function createPhotos(count: number) {
       { content, modifiedAt: JUNE - index * 60_000 },
     ]),
   );
+}
+
+/** The source of each image on a page, from the bottom up. */
+function listPageLayers(fileName: string) {
+  return screen
+    .getByTestId(`photo-page ${fileName}`)
+    .findAllByType(Image)
+    .map(({ props }) => props.source);
 }
 
 describe('moving between files', () => {
@@ -165,10 +174,21 @@ describe('problems', () => {
     await takeServerOffline();
     await openViewer('0.jpg');
     expect(await screen.findByRole('alert', { name: /Server offline/ })).toBeOnTheScreen();
+    await waitFor(() => expect(listPageLayers('0.jpg')).toEqual([{ uri: thumbnail.uri }]));
+  });
+
+  it('does not retry an offline photo by itself', async () => {
+    const { openViewer, services, takeServerOffline } = await launchApp(await createPhotos(1));
+    await takeServerOffline();
+    const getImage = jest.spyOn(services.photos, 'getImage');
+    await openViewer('0.jpg');
+    await screen.findByRole('heading', { name: 'Server offline' });
+    await pressButton('Info');
+    await screen.findByText('Home NAS');
+    // The second request is possible when the page mounts again with the rest of the timeline.
     expect(
-      screen.getByTestId('photo-page 0.jpg').findAllByProps({ cachePolicy: 'memory' })[0].props
-        .source,
-    ).toEqual({ uri: thumbnail.uri });
+      getImage.mock.calls.filter(([, rendition]) => rendition === 'screen').length,
+    ).toBeLessThanOrEqual(2);
   });
 
   it('loads the photo when the server is back', async () => {
@@ -178,7 +198,7 @@ describe('problems', () => {
     await screen.findByRole('heading', { name: 'Server offline' });
     server.isOnline = true;
     await pressButton('Try again');
-    await waitFor(() => expect(screen.getByTestId('photo-page 0.jpg').children).toHaveLength(2));
+    await waitFor(() => expect(listPageLayers('0.jpg')).toHaveLength(2));
   });
 });
 

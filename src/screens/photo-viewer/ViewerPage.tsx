@@ -21,11 +21,11 @@ interface ViewerPageProps {
 
 /** Each sharper rendition fades in over the one before it. */
 function PhotoPage({ file, viewport, isCurrent, isZoomed }: ViewerPageProps): ReactElement {
-  const thumbnail = usePhotoImage(file, 'thumbnail').data;
-  const screenImage = usePhotoImage(file, 'screen', isCurrent).data;
+  const thumbnail = usePhotoImage(file, 'thumbnail').image;
+  const screenImage = usePhotoImage(file, 'screen', isCurrent).image;
   const hasMoreDetail =
     !!screenImage && Math.max(screenImage.width, screenImage.height) >= RENDITION_SIZES.screen;
-  const zoomImage = usePhotoImage(file, 'zoom', isZoomed && hasMoreDetail).data;
+  const zoomImage = usePhotoImage(file, 'zoom', isZoomed && hasMoreDetail).image;
   const { width, height } = screenImage ?? thumbnail ?? viewport;
   const layers = [thumbnail, screenImage, isZoomed ? zoomImage : null].filter((image) => !!image);
   return (

@@ -4,10 +4,12 @@ import {
   interpolate,
   useAnimatedStyle,
   useSharedValue,
+  withTiming,
   type AnimatedStyle,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { VerticalPullOptions } from 'react-native-zoom-toolkit';
+import { durationsMs } from '../../ui/tokens';
 
 const CLOSING_DISTANCE = 110;
 const CLOSING_VELOCITY = 900;
@@ -37,11 +39,14 @@ export function useSwipeToClose(onClose: () => void): SwipeToClose {
         returnedDistance.set(distance.get() - translateY);
         return;
       }
-      distance.set(Math.max(0, translateY));
       const isFarEnough = translateY > CLOSING_DISTANCE && velocityY >= 0;
-      if (released && (isFarEnough || (translateY > 0 && velocityY > CLOSING_VELOCITY))) {
+      if (!released) {
+        distance.set(Math.max(0, translateY));
+      } else if (isFarEnough || (translateY > 0 && velocityY > CLOSING_VELOCITY)) {
         isClosing.set(true);
         scheduleOnRN(onClose);
+      } else {
+        distance.set(withTiming(0, { duration: durationsMs.fast }));
       }
     },
     [distance, isClosing, returnedDistance, onClose],

@@ -8,7 +8,7 @@ import { useFileWindow } from '../../state/photoViewer';
 /** The window moves when the current file is this close to one of its ends. */
 const WINDOW_MARGIN = 8;
 /** Relative to the current file, in the direction of the last swipe; the nearest come first. */
-const PREFETCH_STEPS = [0, 1, -1, 2, 3];
+const PREFETCH_STEPS = [1, -1, 2, 3];
 
 interface ViewerPosition {
   files: RemoteFile[];
@@ -16,7 +16,7 @@ interface ViewerPosition {
   windowKey: number;
   index: number;
   file: RemoteFile;
-  /** The current photo and those that the next swipes are likely to show. */
+  /** The photos that the next swipes are likely to show. */
   upcomingPhotos: RemoteFile[];
   selectIndex(index: number): void;
 }

@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getErrorCode } from '../../lib/errors/smbError';
 import type { RemoteFile } from '../../lib/media/types';
 import { usePhotoImage } from '../../state/photos';
 import { Icon } from '../../ui/Icon';
@@ -14,7 +15,7 @@ export function PhotoThumbnail({
   file: RemoteFile;
   iconSize: number;
 }): ReactElement | null {
-  const { data: image, isError } = usePhotoImage(file, 'thumbnail');
+  const { image, error } = usePhotoImage(file, 'thumbnail');
   if (image) {
     return (
       <Image
@@ -26,11 +27,11 @@ export function PhotoThumbnail({
       />
     );
   }
-  if (image === undefined && !isError) return null;
+  if (image === undefined && !error) return null;
   return (
     <View testID="photo-placeholder" style={[StyleSheet.absoluteFill, styles.placeholder]}>
       <Icon
-        name={image === null ? 'image-outline' : 'cloud-offline-outline'}
+        name={getErrorCode(error) === 'unreachable' ? 'cloud-offline-outline' : 'image-outline'}
         size={iconSize}
         color="secondaryText"
       />

@@ -1,3 +1,4 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import type { FakeFileList } from '../../../dev/fake-smb/fakeShare';
@@ -9,15 +10,25 @@ import { PhotoTimeline } from './PhotoTimeline';
 const JUNE = Date.UTC(2024, 5, 15, 12);
 const DAY_MS = 86_400_000;
 
-async function renderTimeline(files: FakeFileList) {
-  const test = await crawlFakeShare(files);
-  renderWithServices(
+const Stack = createNativeStackNavigator();
+
+function PhotosScreen() {
+  return (
     <PhotoTimeline
       header={<Text>Header</Text>}
       emptyState={<Text>No photos</Text>}
       isRefreshing={false}
       onRefresh={jest.fn()}
-    />,
+    />
+  );
+}
+
+async function renderTimeline(files: FakeFileList) {
+  const test = await crawlFakeShare(files);
+  renderWithServices(
+    <Stack.Navigator>
+      <Stack.Screen name="Photos" component={PhotosScreen} options={{ headerShown: false }} />
+    </Stack.Navigator>,
     test,
   );
   return test;

@@ -157,6 +157,15 @@ describe('metadata', () => {
     expect(smb.countRequests('openRead')).toBe(2);
   });
 
+  it('is tried again at the next launch for a file that was refused', async () => {
+    const { photos, smb } = await createTest({ 'a.jpg': { content: await buildJpeg() } });
+    smb.onRequest = () => Promise.reject(new SmbError('refused'));
+    await photos.readPendingMetadata();
+    smb.onRequest = undefined;
+    await photos.start();
+    await waitUntil(() => hasFixtureDate(photos));
+  });
+
   it('survives a crawl that finds no change, and is then available offline', async () => {
     const { photos, server, crawl, getRemoteFile } = await createTest({
       'a.jpg': { content: await buildJpeg() },

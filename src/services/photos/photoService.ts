@@ -1,4 +1,5 @@
 import {
+  requeueFailedPhotos,
   selectPhoto,
   selectTimeline,
   selectTimelinePhotos,
@@ -113,6 +114,8 @@ export function createPhotoService(
     readPendingMetadata: () => indexer.readPendingMetadata(),
 
     async start() {
+      // A file that the server would not open gets one more attempt at each launch.
+      await requeueFailedPhotos(database);
       // It follows both the end of a crawl and the recovery of a server.
       events.on('serversChanged', startIndexing);
       events.on('playerActivityChanged', handlePlayerActivity);

@@ -1,9 +1,12 @@
+import { setMaxListeners } from 'node:events';
 import { EmptyShareError } from '../../../src/services/crawl/shareCrawl';
 import { printJson, requireDataDirectory, runWithShare, type Command } from '../command';
 
 /** A path in the URL limits the crawl to that directory. */
 export const runCommand: Command = async (commandArguments) => {
   requireDataDirectory(commandArguments);
+  // Every listing in flight listens to the crawl's abort signal, which Node would report as a leak.
+  setMaxListeners(0);
   await runWithShare(commandArguments, async ({ crawl }, { shareId, path }) => {
     const startedAt = performance.now();
     try {

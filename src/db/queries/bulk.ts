@@ -9,25 +9,35 @@ export function jsonList(values: (string | number)[]): SQL {
 }
 
 /**
- * An INSERT of `rows`, which all have the same properties in the same order. With
- * `conflictColumns`, an existing row gets the values of `updatedColumns`.
+ * An INSERT of `rows`, which all have the same properties. A row that conflicts on
+ * `conflictColumns` updates `updatedColumns` of the existing one.
  */
-export function buildBulkInsert<Table extends SQLiteTable>(
+export function buildBulkUpsert<Table extends SQLiteTable>(
   table: Table,
   rows: Table['$inferInsert'][],
-  conflictColumns: string[] = [],
-  updatedColumns: string[] = [],
+  conflictColumns: string[],
+  updatedColumns: string[],
 ): SQL {
-  const columns = Object.keys(rows[0] ?? {});
-  const values = columns.map((_column, index) => `value ->> ${index}`);
+  const records: Record<string, unknown>[] = rows;
+  const [firstRecord = {}] = records;
+  const columns = Object.keys(firstRecord);
+  // Extracting a JSON value costs as much as storing it, so a value that all rows share is bound.
+  const varyingColumns = columns.filter((column) =>
+    records.some((record) => record[column] !== firstRecord[column]),
+  );
+  const values = columns.map((column) => {
+    const value = firstRecord[column];
+    if (varyingColumns.includes(column))
+      return sql.raw(`value ->> '$[${varyingColumns.indexOf(column)}]'`);
+    return sql.param(typeof value === 'boolean' ? Number(value) : value);
+  });
+  const json = JSON.stringify(
+    records.map((record) => varyingColumns.map((column) => record[column])),
+  );
   const assignments = updatedColumns.map((column) => `${column} = excluded.${column}`);
-  const conflictClause =
-    conflictColumns.length === 0
-      ? ''
-      : `ON CONFLICT (${conflictColumns.join()}) DO UPDATE SET ${assignments.join()}`;
   // Without a WHERE clause, SQLite would read ON as the start of a join constraint.
   return sql`
     INSERT INTO ${table} (${sql.raw(columns.join())})
-    SELECT ${sql.raw(values.join())} FROM json_each(${JSON.stringify(rows.map(Object.values))})
-    WHERE true ${sql.raw(conflictClause)}`;
+    SELECT ${sql.join(values, sql.raw(','))} FROM json_each(${json}) WHERE true
+    ON CONFLICT (${sql.raw(conflictColumns.join())}) DO UPDATE SET ${sql.raw(assignments.join())}`;
 }

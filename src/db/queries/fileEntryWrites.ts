@@ -5,7 +5,7 @@ import type { Queryable } from '../database';
 import { fileEntries } from '../schema/fileEntries';
 import { mediaItems } from '../schema/mediaItems';
 import { photos } from '../schema/photos';
-import { buildBulkInsert, jsonList } from './bulk';
+import { buildBulkUpsert, jsonList } from './bulk';
 
 export type FileEntryRow = Omit<typeof fileEntries.$inferSelect, 'id'>;
 
@@ -62,19 +62,18 @@ export async function markSubtreeSeen(
   await database.update(fileEntries).set({ seenInCrawl: generation }).where(isBelow(directory));
 }
 
-/** `namesByDirectory` has pairs of a directory's path and entry names. The result is by path. */
-export async function selectStoredEntries(
-  database: Queryable,
-  shareId: number,
-  namesByDirectory: [string, string[]][],
-): Promise<Map<string, StoredEntry>> {
+/** `namesByDirectory` has pairs of a directory's path and names of its entries. */
+export function hasListedName(shareId: number, namesByDirectory: [string, string[]][]): SQL {
+  return sql`${fileEntries.id} IN (
+    WITH directory AS MATERIALIZED (
+      SELECT value ->> 0 AS path, value -> 1 AS names FROM json_each(${JSON.stringify(namesByDirectory)}))
+    SELECT entry.id FROM directory CROSS JOIN json_each(directory.names) child CROSS JOIN file_entry entry
+    WHERE entry.shareId = ${shareId} AND entry.parentPath = directory.path AND entry.name = child.value)`;
+}
+
+export function selectStoredEntries(database: Queryable, ids: number[]): Promise<StoredEntry[]> {
   const { id, path, isDir, size, modifiedAt, classifierKey } = fileEntries;
-  const ids = sql`(
-    SELECT entry.id FROM json_each(${JSON.stringify(namesByDirectory)}) directory
-    CROSS JOIN json_each(directory.value, '$[1]') child
-    CROSS JOIN file_entry entry
-    WHERE entry.shareId = ${shareId} AND entry.parentPath = directory.value ->> 0 AND entry.name = child.value)`;
-  const rows = await database
+  return database
     .select({
       id,
       path,
@@ -88,17 +87,15 @@ export async function selectStoredEntries(
     .from(fileEntries)
     .leftJoin(mediaItems, eq(mediaItems.fileId, id))
     .leftJoin(photos, eq(photos.fileId, id))
-    .where(inArray(id, ids));
-  return new Map(rows.map((row) => [row.path, row]));
+    .where(inArray(id, jsonList(ids)));
 }
 
-/** Resolves to the IDs by path. */
-export async function upsertFileEntries(
+/** Resolves to pairs of path and ID. */
+export function upsertFileEntries(
   database: Queryable,
   rows: FileEntryRow[],
-): Promise<Map<string, number>> {
-  if (rows.length === 0) return new Map();
-  const statement = buildBulkInsert(
+): Promise<[string, number][]> {
+  const statement = buildBulkUpsert(
     fileEntries,
     rows,
     ['shareId', 'parentPath', 'name'],
@@ -113,7 +110,7 @@ export async function upsertFileEntries(
       'classifierKey',
     ],
   );
-  return new Map(await database.values<[string, number]>(sql`${statement} RETURNING path, id`));
+  return database.values<[string, number]>(sql`${statement} RETURNING path, id`);
 }
 
 /** Up to `limit` entries of `directory` whose names follow `previousName`. */

@@ -4,7 +4,7 @@ import type { Queryable } from '../database';
 import { downloads } from '../schema/downloads';
 import { mediaItems } from '../schema/mediaItems';
 import { photos } from '../schema/photos';
-import { buildBulkInsert, jsonList } from './bulk';
+import { buildBulkUpsert, jsonList } from './bulk';
 
 export type MediaItemRow = typeof mediaItems.$inferInsert;
 export type PhotoRow = typeof photos.$inferInsert;
@@ -15,13 +15,13 @@ export async function upsertMediaItems(database: Queryable, rows: MediaItemRow[]
   const updatedColumns = Object.keys(rows[0]).filter(
     (column) => column !== 'fileId' && column !== 'addedAt',
   );
-  await database.run(buildBulkInsert(mediaItems, rows, ['fileId'], updatedColumns));
+  await database.run(buildBulkUpsert(mediaItems, rows, ['fileId'], updatedColumns));
 }
 
 /** An existing photo keeps its ID and its metadata. */
 export async function upsertPhotos(database: Queryable, rows: PhotoRow[]): Promise<void> {
   if (rows.length > 0)
-    await database.run(buildBulkInsert(photos, rows, ['fileId'], ['rawName', 'liveClipName']));
+    await database.run(buildBulkUpsert(photos, rows, ['fileId'], ['rawName', 'liveClipName']));
 }
 
 export async function deletePhotos(database: Queryable, fileIds: number[]): Promise<void> {

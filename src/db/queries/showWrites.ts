@@ -1,7 +1,7 @@
 import { inArray, sql } from 'drizzle-orm';
 import type { Queryable } from '../database';
 import { shows } from '../schema/mediaItems';
-import { buildBulkInsert, jsonList } from './bulk';
+import { buildBulkUpsert, jsonList } from './bulk';
 
 export type ShowRow = typeof shows.$inferInsert;
 
@@ -53,7 +53,7 @@ export async function hasRepeatedEpisodes(database: Queryable, titleKey: string)
 export async function upsertShows(database: Queryable, rows: ShowRow[]): Promise<void> {
   if (rows.length > 0)
     await database.run(
-      buildBulkInsert(shows, rows, ['showKey'], ['title', 'sortTitle', 'searchText']),
+      buildBulkUpsert(shows, rows, ['showKey'], ['title', 'sortTitle', 'searchText']),
     );
 }
 
@@ -63,14 +63,13 @@ export async function assignEpisodesToShows(
   assignments: [string, number | null, string][],
 ): Promise<void> {
   await database.run(sql`
-    UPDATE media_item SET showId = target.showId
-    FROM (
+    WITH target AS MATERIALIZED (
       SELECT item.id, show.id AS showId FROM json_each(${JSON.stringify(assignments)})
       CROSS JOIN show ON show.showKey = value ->> 2
-      CROSS JOIN media_item item ON item.showTitle IS NOT NULL AND item.titleKey = value ->> 0 AND item.showYear IS value ->> 1
-      WHERE item.showId IS NOT show.id
-    ) target
-    WHERE media_item.id = target.id`);
+      CROSS JOIN media_item item ON item.showTitle IS NOT NULL
+        AND item.titleKey = value ->> 0 AND item.showYear IS value ->> 1
+      WHERE item.showId IS NOT show.id)
+    UPDATE media_item SET showId = target.showId FROM target WHERE media_item.id = target.id`);
 }
 
 /** Recomputes the counts and the artwork. A show without a poster uses that of its first season. */

@@ -8,6 +8,11 @@ import type { ListingSlice } from './types';
 import { resolveVideoArtwork, type VideoArtwork } from './videoArtwork';
 import type { VideoFields } from './videoFields';
 
+export interface PlannedVideo {
+  fields: VideoFields;
+  artwork: VideoArtwork;
+}
+
 export interface PlannedPhoto {
   rawName: string | null;
   liveClipName: string | null;
@@ -15,7 +20,7 @@ export interface PlannedPhoto {
 
 /** The library rows of a slice, by file name. Other files are only listed in Browse. */
 export interface SlicePlan {
-  videos: Map<string, VideoFields & VideoArtwork>;
+  videos: Map<string, PlannedVideo>;
   photos: Map<string, PlannedPhoto>;
 }
 
@@ -138,7 +143,7 @@ export function planSlice(
       sidecars?.get(getFoldedStem(name)),
       isOnlyTitle,
     );
-    plannedVideos.set(name, { ...video, ...artwork });
+    plannedVideos.set(name, { fields: video, artwork });
   }
   return { videos: plannedVideos, photos };
 }

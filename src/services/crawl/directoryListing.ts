@@ -10,11 +10,11 @@ import type { ListedDirectory, ListingSlice } from '../../lib/crawl/types';
 import { listArtworkDirectories } from '../../lib/crawl/videoArtwork';
 import { hashText } from '../../lib/text/hash';
 import type { SmbEntry } from '../../platform/smb';
-import { forEachChunk } from './timeSlicing';
+import { forEachChunk, scheduleWork } from './timeSlicing';
 
 export type PendingDirectory = Omit<ListedDirectory, 'artwork' | 'hasTitleMarker'>;
 
-const MAX_AVERAGE_SLICE_SIZE = 250;
+const MAX_AVERAGE_SLICE_SIZE = 125;
 const HASH_MODULUS = 2 ** 52;
 
 /** Independent of the order of `entries`, which servers do not keep. */
@@ -92,17 +92,21 @@ export class DirectoryListing {
     // With a power of two, a new file changes one slice unless the directory has doubled.
     const sliceCount = 2 ** Math.ceil(Math.log2(this.entries.length / MAX_AVERAGE_SLICE_SIZE));
     const groups = Array.from({ length: sliceCount }, (): SmbEntry[] => []);
-    await forEachChunk(this.entries, MAX_AVERAGE_SLICE_SIZE, (entries) => {
-      for (const entry of entries) {
-        groups[
-          Math.floor((hashText(parseSidecarName(entry.name).baseStem) / HASH_MODULUS) * sliceCount)
-        ]?.push(entry);
-      }
-    });
+    await forEachChunk(this.entries, MAX_AVERAGE_SLICE_SIZE, (entries) =>
+      scheduleWork(() => {
+        for (const entry of entries) {
+          groups[
+            Math.floor(
+              (hashText(parseSidecarName(entry.name).baseStem) / HASH_MODULUS) * sliceCount,
+            )
+          ]?.push(entry);
+        }
+      }),
+    );
     const slices: ListingSlice[] = [];
-    await forEachChunk(groups, 1, ([entries = []]) => {
-      if (entries.length > 0) slices.push(createSlice(entries, hashEntries(entries)));
-    });
+    for (const entries of groups.filter(({ length }) => length > 0)) {
+      slices.push(createSlice(entries, await scheduleWork(() => hashEntries(entries))));
+    }
     return slices;
   }
 }

@@ -21,11 +21,10 @@ import { findSuccessor } from '../../lib/crawl/successors';
 import { createVideoFields } from '../../lib/crawl/videoFields';
 import type { ServiceContext } from '../context';
 import type { EventBus } from '../events';
-import { refreshShows } from './shows';
+import { refreshShows, SHOW_CHUNK_SIZE } from './shows';
 import { forEachChunk } from './timeSlicing';
 
 const DELETION_CHUNK_SIZE = 500;
-const SHOW_CHUNK_SIZE = 20;
 
 export function emitUserDataMoved(events: EventBus): void {
   events.emit('playbackStateChanged', { origin: 'local' });

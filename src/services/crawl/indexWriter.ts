@@ -1,31 +1,23 @@
-import type { Queryable } from '../../db/database';
 import {
   countEntriesBySliceHash,
+  hasListedName,
   markSlicesSeen,
+  selectEntryIds,
   selectStoredEntries,
-  upsertFileEntries,
+  type StoredEntry,
 } from '../../db/queries/fileEntryWrites';
-import {
-  deleteMediaItems,
-  deletePhotos,
-  updatePrimaryVersions,
-  upsertMediaItems,
-  upsertPhotos,
-} from '../../db/queries/mediaItemWrites';
-import { selectShowIds } from '../../db/queries/showWrites';
-import { moveUserData } from '../../db/queries/userDataMoves';
-import { createShowKey } from '../../lib/classification/contentKey';
 import type { ListingSlice } from '../../lib/crawl/types';
 import type { ServiceContext } from '../context';
+import { applyChanges } from './applyChanges';
 import { emitUserDataMoved } from './indexMaintenance';
-import { refreshShows } from './shows';
 import { SliceChanges, type IndexPass } from './sliceChanges';
-import { yieldIfDue } from './timeSlicing';
+import { forEachChunk, yieldIfDue } from './timeSlicing';
 
-const BATCH_ENTRY_COUNT = 500;
+const BATCH_ENTRY_COUNT = 1500;
+const LOOKUP_ENTRY_COUNT = 100;
 const MAX_BATCH_DELAY_MS = 100;
 /** The walk pauses while this many batches wait, which bounds the memory of a crawl. */
-const MAX_QUEUED_BATCH_COUNT = 8;
+const MAX_QUEUED_BATCH_COUNT = 4;
 
 /** Collects slices into batches and writes each batch in one transaction. */
 export class IndexWriter {
@@ -47,8 +39,9 @@ export class IndexWriter {
   async addSlice(slice: ListingSlice): Promise<void> {
     this.slices.push(slice);
     this.entryCount += slice.entries.length;
-    if (this.entryCount >= BATCH_ENTRY_COUNT) this.queueBatch();
-    else this.timer ??= setTimeout(() => this.queueBatch(), MAX_BATCH_DELAY_MS);
+    // A preview ends its batch, because the slices that replace it must find its rows stored.
+    if (this.entryCount >= BATCH_ENTRY_COUNT || slice.hash === null) this.queueBatch();
+    else this.scheduleBatch();
     if (this.queuedBatchCount >= MAX_QUEUED_BATCH_COUNT) await this.lastWrite;
   }
 
@@ -56,6 +49,15 @@ export class IndexWriter {
   flush(): Promise<void> {
     this.queueBatch();
     return this.lastWrite;
+  }
+
+  /** A partial batch is written only when the writer is idle, since full ones cost less. */
+  private scheduleBatch(): void {
+    this.timer ??= setTimeout(() => {
+      this.timer = undefined;
+      if (this.queuedBatchCount === 0) this.queueBatch();
+      else this.scheduleBatch();
+    }, MAX_BATCH_DELAY_MS);
   }
 
   private queueBatch(): void {
@@ -80,18 +82,11 @@ export class IndexWriter {
     const changedSlices = await this.markUnchangedSlices(slices);
     if (changedSlices.length === 0) return;
 
-    const storedEntries = await selectStoredEntries(
-      database,
-      this.pass.shareId,
-      changedSlices.map(({ directory, entries }) => [
-        directory.path,
-        entries.map(({ name }) => name),
-      ]),
-    );
-    const changes = new SliceChanges(this.pass, storedEntries);
+    const changes = new SliceChanges(this.pass);
+    const storedEntries = await this.loadStoredEntries(changedSlices);
     for (const slice of changedSlices) {
       await yieldIfDue();
-      await changes.addSlice(slice);
+      await changes.addSlice(slice, storedEntries);
     }
     const hasMovedUserData = await database.runTransaction((transaction) =>
       applyChanges(transaction, changes),
@@ -101,6 +96,22 @@ export class IndexWriter {
     this.hasWrittenRows = true;
     events.emit('indexChanged');
     if (hasMovedUserData) emitUserDataMoved(events);
+  }
+
+  /** Resolves to the stored entries of `slices`, by path. */
+  private async loadStoredEntries(slices: ListingSlice[]): Promise<Map<string, StoredEntry>> {
+    const { database } = this.context;
+    const namesByDirectory = slices.map(({ directory, entries }): [string, string[]] => [
+      directory.path,
+      entries.map(({ name }) => name),
+    ]);
+    const ids = await selectEntryIds(database, hasListedName(this.pass.shareId, namesByDirectory));
+    const storedEntries = new Map<string, StoredEntry>();
+    await forEachChunk(ids, LOOKUP_ENTRY_COUNT, async (chunk) => {
+      for (const entry of await selectStoredEntries(database, chunk))
+        storedEntries.set(entry.path, entry);
+    });
+    return storedEntries;
   }
 
   /** Updates only `seenInCrawl` for the slices that are stored as they are. Resolves to the others. */
@@ -114,46 +125,4 @@ export class IndexWriter {
     await markSlicesSeen(database, getHashes(slices.filter(isStored)), this.pass.generation);
     return slices.filter((slice) => !isStored(slice));
   }
-}
-
-/** Resolves to whether user data moved to a new content key. */
-async function applyChanges(transaction: Queryable, changes: SliceChanges): Promise<boolean> {
-  await yieldIfDue();
-  const fileIds = await upsertFileEntries(transaction, changes.entries);
-  await yieldIfDue();
-  await deletePhotos(transaction, changes.stalePhotoFileIds);
-  await upsertPhotos(
-    transaction,
-    Array.from(changes.photos, ([path, photo]) => ({ ...photo, fileId: fileIds.get(path) ?? 0 })),
-  );
-
-  const episodes = [...changes.videos.values()].filter(({ type }) => type === 'episode');
-  const showIds = await selectShowIds(transaction, [
-    ...new Set(episodes.map(({ titleKey, showYear }) => createShowKey(titleKey, showYear))),
-  ]);
-  const items = Array.from(changes.videos, ([path, video]) => ({
-    ...video,
-    fileId: fileIds.get(path),
-    showId:
-      video.type === 'episode'
-        ? (showIds.get(createShowKey(video.titleKey, video.showYear)) ?? null)
-        : null,
-    isPrimary: true,
-  }));
-  const deletedKeys = await deleteMediaItems(transaction, changes.staleItemFileIds);
-  await yieldIfDue();
-  await upsertMediaItems(transaction, items);
-  await yieldIfDue();
-  await updatePrimaryVersions(transaction, [
-    ...deletedKeys,
-    ...changes.newKeysByOldKey.keys(),
-    ...items.map(({ contentKey }) => contentKey),
-  ]);
-
-  // The summaries of existing shows are refreshed once, when the crawl ends.
-  const newTitleKeys = items
-    .filter(({ type, showId }) => type === 'episode' && showId === null)
-    .map(({ titleKey }) => titleKey);
-  if (newTitleKeys.length > 0) await refreshShows(transaction, newTitleKeys);
-  return moveUserData(transaction, changes.newKeysByOldKey);
 }

@@ -12,6 +12,9 @@ import {
 import { createShowKey } from '../../lib/classification/contentKey';
 import { createSortKey, normalizeSearchText } from '../../lib/text/normalize';
 
+/** How many shows `refreshShows` handles within a short task. */
+export const SHOW_CHUNK_SIZE = 20;
+
 /** Prefers mixed case, then the spelling that kept its punctuation and article. */
 function compareTitles(first: string, second: string): number {
   const isSingleCase = (title: string): number =>

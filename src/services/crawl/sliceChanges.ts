@@ -1,9 +1,8 @@
 import type { FileEntryRow, StoredEntry } from '../../db/queries/fileEntryWrites';
-import type { PhotoRow } from '../../db/queries/mediaItemWrites';
+import type { MediaItemRow, PhotoRow } from '../../db/queries/mediaItemWrites';
 import { CLASSIFIER_VERSION, classifyPath } from '../../lib/classification/classifyPath';
-import { planSlice, type PlannedPhoto } from '../../lib/crawl/planSlice';
+import { planSlice, type PlannedPhoto, type PlannedVideo } from '../../lib/crawl/planSlice';
 import type { ListingSlice } from '../../lib/crawl/types';
-import type { VideoArtwork } from '../../lib/crawl/videoArtwork';
 import { createVideo, createVideoFields, type VideoFields } from '../../lib/crawl/videoFields';
 import { getFileKind } from '../../lib/media/fileKind';
 import { joinPath } from '../../lib/media/paths';
@@ -19,51 +18,57 @@ export interface IndexPass {
   isFirstCrawl: boolean;
 }
 
+/** An entry as it is listed and as it is stored. */
+interface EntryState {
+  path: string;
+  entry: SmbEntry;
+  stored: StoredEntry | undefined;
+  isUnchanged: boolean;
+}
+
 const CLASSIFICATION_CHUNK_SIZE = 25;
 const MILLISECONDS_PER_MINUTE = 60_000;
-
-function isUnchanged(stored: StoredEntry | undefined, entry: SmbEntry): stored is StoredEntry {
-  return (
-    stored?.size === entry.size &&
-    stored.modifiedAt === entry.modifiedAt &&
-    stored.isDir === entry.isDir
-  );
-}
-
-function getClassifierKey({ directory }: ListingSlice): string {
-  return `${CLASSIFIER_VERSION}${directory.correction ?? ''}`;
-}
-
-function getStoredFields(item: VideoFields): VideoFields {
-  const { contentKey, type, title, year, season, episode, endEpisode, airDate, part } = item;
-  const { showTitle, showYear, titleKey, sortTitle, searchText } = item;
-  return {
-    contentKey,
-    type,
-    title,
-    year,
-    season,
-    episode,
-    endEpisode,
-    airDate,
-    part,
-    showTitle,
-    showYear,
-    titleKey,
-    sortTitle,
-    searchText,
-  };
-}
 
 function hasSameValues<Row extends object>(planned: Row, stored: Row): boolean {
   return (Object.keys(planned) as (keyof Row)[]).every((key) => planned[key] === stored[key]);
 }
 
-/** The writes that bring the stored rows of some slices up to date. Files are named by path. */
+/** `applyChanges` fills in `fileId` and `showId`. Object spread is too slow for this path. */
+function createItemRow(
+  { fields, artwork }: PlannedVideo,
+  addedAt: number,
+): MediaItemRow & VideoFields {
+  return {
+    fileId: null,
+    showId: null,
+    isPrimary: true,
+    addedAt,
+    contentKey: fields.contentKey,
+    type: fields.type,
+    title: fields.title,
+    year: fields.year,
+    season: fields.season,
+    episode: fields.episode,
+    endEpisode: fields.endEpisode,
+    airDate: fields.airDate,
+    part: fields.part,
+    showTitle: fields.showTitle,
+    showYear: fields.showYear,
+    titleKey: fields.titleKey,
+    sortTitle: fields.sortTitle,
+    searchText: fields.searchText,
+    artworkPath: artwork.artworkPath,
+    backdropPath: artwork.backdropPath,
+    showArtworkPath: artwork.showArtworkPath,
+    showBackdropPath: artwork.showBackdropPath,
+  };
+}
+
+/** The writes that bring the stored rows of some slices up to date. Maps are by path. */
 export class SliceChanges {
   readonly entries: FileEntryRow[] = [];
-  readonly videos = new Map<string, VideoFields & VideoArtwork & { addedAt: number }>();
-  readonly photos = new Map<string, Omit<PhotoRow, 'fileId'>>();
+  readonly videos = new Map<string, MediaItemRow & VideoFields>();
+  readonly photos = new Map<string, PhotoRow>();
   /** File IDs whose row is deleted first: it is obsolete, or describes an earlier content. */
   readonly staleItemFileIds: number[] = [];
   readonly stalePhotoFileIds: number[] = [];
@@ -71,39 +76,42 @@ export class SliceChanges {
   addedCount = 0;
   changedCount = 0;
 
-  constructor(
-    private readonly pass: IndexPass,
-    private readonly storedEntries: Map<string, StoredEntry>,
-  ) {}
+  constructor(private readonly pass: IndexPass) {}
 
-  async addSlice(slice: ListingSlice): Promise<void> {
-    const plan = planSlice(slice, await this.classifyVideos(slice));
-    for (const entry of slice.entries) {
+  async addSlice(slice: ListingSlice, storedEntries: Map<string, StoredEntry>): Promise<void> {
+    const classifierKey = `${CLASSIFIER_VERSION}${slice.directory.correction ?? ''}`;
+    const states = slice.entries.map((entry): EntryState => {
       const path = joinPath(slice.directory.path, entry.name);
-      this.addEntry(slice, path, entry);
-      this.addVideo(path, entry, plan.videos.get(entry.name));
-      this.addPhoto(path, entry, plan.photos.get(entry.name));
+      const stored = storedEntries.get(path);
+      const isUnchanged =
+        stored?.size === entry.size &&
+        stored.modifiedAt === entry.modifiedAt &&
+        stored.isDir === entry.isDir;
+      return { path, entry, stored, isUnchanged };
+    });
+    const plan = planSlice(slice, await this.classifyVideos(slice, states, classifierKey));
+    for (const state of states) {
+      this.addEntry(state, slice, classifierKey);
+      this.addVideo(state, plan.videos.get(state.entry.name));
+      this.addPhoto(state, plan.photos.get(state.entry.name));
     }
   }
 
   /** Reuses the stored classification of each unchanged file. */
-  private async classifyVideos(slice: ListingSlice): Promise<Map<string, VideoFields>> {
-    const { directory } = slice;
+  private async classifyVideos(
+    { directory }: ListingSlice,
+    states: EntryState[],
+    classifierKey: string,
+  ): Promise<Map<string, VideoFields>> {
     const videos = new Map<string, VideoFields>();
-    const videoEntries = slice.entries.filter(
-      ({ name, isDir }) => !isDir && getFileKind(name) === 'video',
+    const videoStates = states.filter(
+      ({ entry }) => !entry.isDir && getFileKind(entry.name) === 'video',
     );
-    await forEachChunk(videoEntries, CLASSIFICATION_CHUNK_SIZE, (entries) => {
-      for (const entry of entries) {
+    await forEachChunk(videoStates, CLASSIFICATION_CHUNK_SIZE, (chunk) => {
+      for (const { path, entry, stored, isUnchanged } of chunk) {
         const { name, size, modifiedAt } = entry;
-        const path = joinPath(directory.path, name);
-        const stored = this.storedEntries.get(path);
-        if (
-          isUnchanged(stored, entry) &&
-          stored.item &&
-          stored.classifierKey === getClassifierKey(slice)
-        ) {
-          videos.set(name, getStoredFields(stored.item));
+        if (isUnchanged && stored?.item && stored.classifierKey === classifierKey) {
+          videos.set(name, stored.item);
           continue;
         }
         const classification = classifyPath(
@@ -122,11 +130,14 @@ export class SliceChanges {
     return videos;
   }
 
-  private addEntry(slice: ListingSlice, path: string, entry: SmbEntry): void {
+  private addEntry(
+    { path, entry, stored, isUnchanged }: EntryState,
+    slice: ListingSlice,
+    classifierKey: string,
+  ): void {
     const { name, isDir, size, modifiedAt } = entry;
-    const stored = this.storedEntries.get(path);
     if (!isDir && (!stored || stored.isDir)) this.addedCount += 1;
-    else if (!isDir && !isUnchanged(stored, entry)) this.changedCount += 1;
+    else if (!isDir && !isUnchanged) this.changedCount += 1;
     this.entries.push({
       shareId: this.pass.shareId,
       path,
@@ -136,43 +147,43 @@ export class SliceChanges {
       size,
       modifiedAt,
       kind: isDir ? 'other' : getFileKind(name),
-      contentHash: hashText(`${size}/${modifiedAt}/${path}`).toString(36),
+      contentHash: String(hashText(`${size}/${modifiedAt}/${path}`)),
       // A preview stays unseen, because a later page can hold a `.nomedia` file.
       seenInCrawl: slice.hash === null ? 0 : this.pass.generation,
       addedInCrawl: this.pass.generation,
       sliceHash: slice.hash ?? 0,
-      classifierKey: getClassifierKey(slice),
+      classifierKey,
     });
   }
 
   private addVideo(
-    path: string,
-    entry: SmbEntry,
-    video: (VideoFields & VideoArtwork) | undefined,
+    { path, entry, stored, isUnchanged }: EntryState,
+    video: PlannedVideo | undefined,
   ): void {
-    const stored = this.storedEntries.get(path);
     const item = stored?.item;
     if (stored && item) {
-      if (!video || !isUnchanged(stored, entry)) this.staleItemFileIds.push(stored.id);
-      else if (hasSameValues(video, item)) return;
-      if (video && video.contentKey !== item.contentKey)
-        this.newKeysByOldKey.set(item.contentKey, video.contentKey);
+      if (!video || !isUnchanged) this.staleItemFileIds.push(stored.id);
+      else if (hasSameValues(video.fields, item) && hasSameValues(video.artwork, item)) return;
+      if (video && video.fields.contentKey !== item.contentKey)
+        this.newKeysByOldKey.set(item.contentKey, video.fields.contentKey);
     }
     if (!video) return;
     const addedAt =
       item?.addedAt ?? Math.min(Date.now(), this.pass.isFirstCrawl ? entry.modifiedAt : Infinity);
-    this.videos.set(path, { ...video, addedAt });
+    this.videos.set(path, createItemRow(video, addedAt));
   }
 
-  private addPhoto(path: string, entry: SmbEntry, photo: PlannedPhoto | undefined): void {
-    const stored = this.storedEntries.get(path);
-    const storedPhoto = stored?.photo;
-    if (stored && storedPhoto) {
-      if (!photo || !isUnchanged(stored, entry)) this.stalePhotoFileIds.push(stored.id);
-      else if (hasSameValues(photo, storedPhoto)) return;
+  private addPhoto(
+    { path, entry, stored, isUnchanged }: EntryState,
+    photo: PlannedPhoto | undefined,
+  ): void {
+    if (stored?.photo) {
+      if (!photo || !isUnchanged) this.stalePhotoFileIds.push(stored.id);
+      else if (hasSameValues(photo, stored.photo)) return;
     }
     if (!photo) return;
     this.photos.set(path, {
+      fileId: 0,
       rawName: photo.rawName,
       liveClipName: photo.liveClipName,
       sortTime:

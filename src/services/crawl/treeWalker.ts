@@ -5,7 +5,7 @@ import { joinPath } from '../../lib/media/paths';
 import type { DirectoryRule, SharePath } from '../../lib/media/types';
 import type { ListPage, SmbEntry } from '../../platform/smb';
 import { DirectoryListing, type PendingDirectory } from './directoryListing';
-import { yieldIfDue } from './timeSlicing';
+import { scheduleWork } from './timeSlicing';
 
 export interface WalkOptions {
   /** The subtree to walk. The directories above it are listed only for their artwork. */
@@ -147,7 +147,7 @@ export class TreeWalker {
     do {
       const page = await this.listPage(pending.path, cursor);
       if (!page) return null;
-      const entries = listing.addPage(page.entries);
+      const entries = await scheduleWork(() => listing.addPage(page.entries));
       this.result.hasContent ||=
         listing.hasNoMediaFile || (isInScope && entries.some(({ isDir }) => !isDir));
       if (listing.hasNoMediaFile) return null;
@@ -172,9 +172,7 @@ export class TreeWalker {
     const { root, signal, listPage } = this.options;
     if (signal.aborted) throw new SmbError('cancelled', 'the crawl was aborted');
     try {
-      const page = await listPage(path, cursor);
-      await yieldIfDue();
-      return page;
+      return await listPage(path, cursor);
     } catch (error) {
       const reason = getErrorCode(error);
       if (FATAL_ERROR_CODES.includes(reason) || isInSubtree(root.path, path)) throw error;

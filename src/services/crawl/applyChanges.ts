@@ -1,0 +1,66 @@
+import type { Queryable } from '../../db/database';
+import { upsertFileEntries } from '../../db/queries/fileEntryWrites';
+import {
+  deleteMediaItems,
+  deletePhotos,
+  updatePrimaryVersions,
+  upsertMediaItems,
+  upsertPhotos,
+} from '../../db/queries/mediaItemWrites';
+import { selectShowIds } from '../../db/queries/showWrites';
+import { moveUserData } from '../../db/queries/userDataMoves';
+import { createShowKey } from '../../lib/classification/contentKey';
+import { refreshShows, SHOW_CHUNK_SIZE } from './shows';
+import type { SliceChanges } from './sliceChanges';
+import { forEachChunk } from './timeSlicing';
+
+const ROWS_PER_STATEMENT = 300;
+
+/** Sets `showId` where the show exists. Resolves to the title keys of the other episodes. */
+async function assignKnownShows(
+  transaction: Queryable,
+  { videos }: SliceChanges,
+): Promise<string[]> {
+  const episodes = [...videos.values()].filter(({ type }) => type === 'episode');
+  const showKeys = episodes.map(({ titleKey, showYear }) => createShowKey(titleKey, showYear));
+  const showIds = await selectShowIds(transaction, [...new Set(showKeys)]);
+  episodes.forEach(
+    (episode, index) => (episode.showId = showIds.get(showKeys[index] ?? '') ?? null),
+  );
+  return [
+    ...new Set(episodes.filter(({ showId }) => showId === null).map(({ titleKey }) => titleKey)),
+  ];
+}
+
+/** Resolves to whether user data moved to a new content key. */
+export async function applyChanges(
+  transaction: Queryable,
+  changes: SliceChanges,
+): Promise<boolean> {
+  await forEachChunk(changes.entries, ROWS_PER_STATEMENT, async (entries) => {
+    for (const [path, fileId] of await upsertFileEntries(transaction, entries)) {
+      const row = changes.videos.get(path) ?? changes.photos.get(path);
+      if (row) row.fileId = fileId;
+    }
+  });
+
+  await deletePhotos(transaction, changes.stalePhotoFileIds);
+  await forEachChunk([...changes.photos.values()], ROWS_PER_STATEMENT, (rows) =>
+    upsertPhotos(transaction, rows),
+  );
+
+  const newTitleKeys = await assignKnownShows(transaction, changes);
+  const deletedKeys = await deleteMediaItems(transaction, changes.staleItemFileIds);
+  const items = [...changes.videos.values()];
+  await forEachChunk(items, ROWS_PER_STATEMENT, (rows) => upsertMediaItems(transaction, rows));
+  await updatePrimaryVersions(transaction, [
+    ...deletedKeys,
+    ...changes.newKeysByOldKey.keys(),
+    ...items.map(({ contentKey }) => contentKey),
+  ]);
+  // The summaries of existing shows are refreshed once, when the crawl ends.
+  await forEachChunk(newTitleKeys, SHOW_CHUNK_SIZE, (titleKeys) =>
+    refreshShows(transaction, titleKeys),
+  );
+  return moveUserData(transaction, changes.newKeysByOldKey);
+}

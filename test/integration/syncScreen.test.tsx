@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { runInThisContext } from 'node:vm';
 import { TEST_LOGIN } from '../../dev/testLogin';
+import { fillField, pressButton } from '../support/connectFlow';
 import { createTestEnvironment, createTestServices } from '../support/createTestServices';
 import { startRecordingProxy } from '../support/recordingProxy';
 import { renderApp } from '../support/renderApp';
@@ -13,14 +14,6 @@ const FILM_PATH = 'Movies/Harbour Lights (2019).mkv';
 beforeAll(() => {
   Object.assign(globalThis, runInThisContext('({ fetch, Request, Headers, AbortController })'));
 });
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function fillField(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 async function openSyncScreen(params?: { url?: string; code?: string }) {
   const app = await renderApp(await createTestServices());
@@ -78,7 +71,8 @@ it('offers no pairing for a link without a code', async () => {
 it('takes a new phone from a pairing link to Continue Watching with only the SMB password', async () => {
   const server = await startSyncServer();
   const oldPhone = await createPairedApp(server, 'Old phone', { files: [FILM_PATH] });
-  await savePosition(oldPhone, 'movie:harbour lights:2019', 2400);
+  const video = await oldPhone.services.crawl.describeVideo(oldPhone.getRemoteFile(FILM_PATH));
+  await savePosition(oldPhone, video.contentKey, 2400);
   await oldPhone.services.sync.createBackup();
 
   const app = await renderApp(createTestEnvironment({ files: [FILM_PATH] }));

@@ -1,7 +1,7 @@
 import type { Page } from 'playwright-core';
 import { createTestServices } from '../../../test/support/createTestServices';
 import { startSyncServer, type SyncServer } from '../../../test/support/syncServer';
-import type { Scene } from '../scene';
+import type { Scene, SceneContext } from '../scene';
 
 const LONG_DEVICE_NAME = 'The old tablet on the shelf in the living room 居間のタブレット';
 
@@ -26,7 +26,7 @@ export const scenes: Scene[] = [
   {
     name: 'pairing',
     hasProgress: true,
-    async run({ page, navigate, capture }) {
+    async run({ page, navigate, capture }: SceneContext): Promise<void> {
       const server = await startPreviewSyncServer();
       await navigate('Sync');
       await capture('unpaired');
@@ -66,7 +66,7 @@ export const scenes: Scene[] = [
   {
     name: 'failures',
     expectedErrors: /Failed to load resource|WebSocket connection/,
-    async run({ page, app, navigate, capture }) {
+    async run({ page, app, navigate, capture }: SceneContext): Promise<void> {
       const server = await startPreviewSyncServer();
       await navigate('Sync', { url: server.url });
       await page.getByLabel('Sync server address').fill(server.url);
@@ -99,7 +99,7 @@ export const scenes: Scene[] = [
   {
     name: 'restore',
     start: 'freshInstall',
-    async run({ page, navigate, capture }) {
+    async run({ page, navigate, capture }: SceneContext): Promise<void> {
       const server = await startPreviewSyncServer();
       await pairOtherDevice(server, 'Old phone');
       await navigate('Sync', { url: server.url, code: await server.issueCode() });

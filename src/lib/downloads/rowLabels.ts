@@ -12,14 +12,20 @@ interface RowLabels {
 
 export function getRowLabels(download: Download, isWatched: boolean): RowLabels {
   const { video, status, bytesDone, bytesTotal } = download;
-  if (status === 'failed' || status === 'needsPassword')
-    return { ...getVideoLabels(video), statusText: getStatusText(download) };
   if (status !== 'done') {
     const size =
       bytesDone > 0
         ? `${formatPercentage(bytesDone, bytesTotal)} of ${formatBytes(bytesTotal)}`
         : formatBytes(bytesTotal);
-    return { ...getVideoLabels(video), statusText: joinDetails([getStatusText(download), size]) };
+    // A year alone does not earn a line.
+    const { title, subtitle } = getVideoLabels(
+      video.part === null ? { ...video, year: null } : video,
+    );
+    return {
+      title,
+      subtitle,
+      statusText: joinDetails([getStatusText(download), status !== 'failed' && size]),
+    };
   }
 
   // The heading of its group already names the show.

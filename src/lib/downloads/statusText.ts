@@ -48,7 +48,7 @@ export function getStatusText({ status, error, serverName }: Download): string {
     case 'waitingForWifi':
       return 'Waiting for Wi-Fi';
     case 'needsPassword':
-      return `${serverName ?? 'The server'} needs your password`;
+      return 'Password needed';
     case 'failed':
       return getDownloadErrorText(error).title;
     case 'done':

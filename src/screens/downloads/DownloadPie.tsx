@@ -22,10 +22,9 @@ export function DownloadPie({
   const { bytesDone } = useDownloadProgress(download);
   const radius = Math.round(side * RADIUS_RATIO);
   const sectorRadius = radius - SECTOR_INSET;
-  const needsAttention = download.status === 'failed' || download.status === 'needsPassword';
   return (
     <View style={styles.scrim}>
-      {needsAttention ? (
+      {download.status === 'failed' ? (
         <Icon name="alert-circle-outline" size={radius * 2.3} style={styles.icon} />
       ) : (
         <View

@@ -41,7 +41,7 @@ export const DownloadRow = memo(function DownloadRow({
   const { title, subtitle, statusText } = getRowLabels(download, isWatched);
   const name = joinDetails([title, subtitle]);
   const isDone = status === 'done';
-  const needsAttention = status === 'failed' || status === 'needsPassword';
+  const hasFailed = status === 'failed';
   const thumbnailWidth =
     width / fontScale < MIN_WIDE_ROW_WIDTH ? THUMBNAIL_HEIGHT : WIDE_THUMBNAIL_WIDTH;
   const textInset = GUTTER + thumbnailWidth + spacing.md;
@@ -77,15 +77,15 @@ export const DownloadRow = memo(function DownloadRow({
             )}
             <Text
               variant="detail"
-              color={needsAttention ? 'danger' : 'secondaryText'}
-              weight={needsAttention ? 'semibold' : undefined}
+              color={hasFailed ? 'danger' : 'secondaryText'}
+              weight={hasFailed ? 'semibold' : undefined}
               hasTabularDigits
             >
               {statusText}
             </Text>
           </View>
         </Touchable>
-        {!isDone && !needsAttention && mainAction?.icon && (
+        {!isDone && !hasFailed && mainAction?.icon && (
           <IconButton
             icon={mainAction.icon}
             label={`${mainAction.label} ${name}`}
@@ -99,13 +99,11 @@ export const DownloadRow = memo(function DownloadRow({
           onPress={openActions}
         />
       </View>
-      {needsAttention && mainAction && (
+      {hasFailed && mainAction && (
         <View style={[styles.recovery, { paddingLeft: textInset }]}>
-          {status === 'failed' && (
-            <Text variant="detail" color="secondaryText" style={styles.hint}>
-              {getDownloadErrorText(download.error).hint}
-            </Text>
-          )}
+          <Text variant="detail" color="secondaryText" style={styles.hint}>
+            {getDownloadErrorText(download.error).hint}
+          </Text>
           <Button
             label={mainAction.label}
             variant="secondary"

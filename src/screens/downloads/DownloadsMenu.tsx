@@ -63,7 +63,7 @@ export function DownloadsMenu({
   return (
     <>
       <IconButton
-        icon="ellipsis-horizontal-circle"
+        icon="ellipsis-horizontal"
         label="Manage downloads"
         onPress={() => setIsOpen(true)}
       />

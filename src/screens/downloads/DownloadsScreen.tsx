@@ -6,8 +6,9 @@ import type { Download } from '../../lib/downloads/types';
 import { useDownloads, useWatchedKeys } from '../../state/downloads';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
+import { Notice } from '../../ui/Notice';
 import { Screen, ScreenHeader } from '../../ui/Screen';
-import { MAX_READING_WIDTH } from '../../ui/tokens';
+import { GUTTER, MAX_READING_WIDTH, spacing } from '../../ui/tokens';
 import { useScreenInsets } from '../../ui/useScreenInsets';
 import { useDownloadSheet } from '../shared/download/useDownloadSheet';
 import { useSheetSubject } from '../shared/items/useSheetSubject';
@@ -33,6 +34,22 @@ export function DownloadsScreen(): ReactElement {
 
   function renderItem({ item }: { item: ListItem }): ReactElement {
     switch (item.type) {
+      case 'passwordNotice': {
+        const { serverId, serverName } = item.download;
+        return (
+          <Notice
+            icon="key"
+            tone="danger"
+            title={`${serverName ?? 'The server'} needs your password`}
+            message="Its downloads continue afterwards."
+            action={{
+              label: 'Sign in',
+              onPress: () => navigation.navigate('EditServer', { serverId }),
+            }}
+            style={styles.notice}
+          />
+        );
+      }
       case 'activeCard':
         // The key closes a confirmation that was opened for the previous download.
         return <ActiveDownloadCard key={item.download.id} download={item.download} />;
@@ -103,5 +120,6 @@ export function DownloadsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  notice: { marginHorizontal: GUTTER, marginTop: spacing.lg },
   column: { flex: 1, width: '100%', maxWidth: MAX_READING_WIDTH, alignSelf: 'center' },
 });

@@ -3,6 +3,7 @@ import { getCurrentDownload } from '../../lib/downloads/progress';
 import type { Download } from '../../lib/downloads/types';
 
 export type ListItem = { key: string } & (
+  | { type: 'passwordNotice'; download: Download }
   | { type: 'activeCard'; download: Download }
   | { type: 'queueHeader'; summary: string }
   | { type: 'groupHeader'; group: DownloadGroup }
@@ -18,13 +19,21 @@ function createRows(downloads: Download[]): ListItem[] {
   }));
 }
 
-/** The active download, the rest of the queue, then the complete downloads in their groups. */
+/** A notice for each rejected login, the active download, the rest of the queue, then the complete downloads in their groups. */
 export function createListItems(downloads: Download[]): ListItem[] {
   const current = getCurrentDownload(downloads);
   const queued = downloads.filter((download) => download !== current && download.status !== 'done');
-  const items: ListItem[] = current
-    ? [{ type: 'activeCard', key: 'activeCard', download: current }]
-    : [];
+  const blockedDownloadsByServer = new Map(
+    queued
+      .filter(({ status }) => status === 'needsPassword')
+      .map((download) => [download.serverId, download]),
+  );
+  const items = [...blockedDownloadsByServer].map(([serverId, download]): ListItem => ({
+    type: 'passwordNotice',
+    key: `server ${serverId}`,
+    download,
+  }));
+  if (current) items.push({ type: 'activeCard', key: 'activeCard', download: current });
   if (queued.length > 0) {
     items.push(
       { type: 'queueHeader', key: 'queueHeader', summary: summarizeDownloads(queued, 'video') },

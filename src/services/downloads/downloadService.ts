@@ -74,7 +74,8 @@ export function createDownloadService(context: DownloadContext): DownloadService
     getSnapshot: () => publisher.snapshot,
     subscribe: (listener) => publisher.subscribe(listener),
     enqueueVideos: (videos) => manager.runCommand(() => manager.enqueueVideos(videos)),
-    pauseDownloads: (ids) => manager.runCommand(() => runner.dispatch({ type: 'paused', ids })),
+    // Not a command, so that it takes effect while another one waits for the database.
+    pauseDownloads: (ids) => runner.dispatch({ type: 'paused', ids }),
     resumeDownloads: (ids) => manager.runCommand(() => manager.resumeDownloads(ids)),
     prioritizeDownload: (id) =>
       manager.runCommand(() => runner.dispatch({ type: 'prioritized', id })),

@@ -33,7 +33,7 @@ export function subscribeToEvents(
       runCommand(() => manager.removeDownloads([current.id]));
     if (event === 'pauseRequested') {
       const ids = downloads.filter(isScheduled).map(({ id }) => id);
-      runCommand(() => manager.runner.dispatch({ type: 'paused', ids }));
+      void manager.runner.dispatch({ type: 'paused', ids });
     }
   }
 

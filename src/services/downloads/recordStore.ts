@@ -48,11 +48,14 @@ export class RecordStore {
     return records;
   }
 
+  setUnsavedChanges(downloadId: number, changes: Partial<DownloadRecord>): void {
+    const record = this.records.get(downloadId);
+    if (record) this.records.set(downloadId, { ...record, ...changes });
+  }
+
   /** The change is visible at once. Writes reach the database in the order of the calls. */
   async updateRecord(downloadId: number, changes: Partial<DownloadRecord>): Promise<void> {
-    const record = this.records.get(downloadId);
-    if (!record) return;
-    this.records.set(downloadId, { ...record, ...changes });
+    this.setUnsavedChanges(downloadId, changes);
     await updateDownload(this.database, downloadId, changes);
   }
 

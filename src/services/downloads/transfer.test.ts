@@ -1,3 +1,4 @@
+import { existsSync, statSync } from 'node:fs';
 import { createDownloadTest, FILE_SIZE } from '../../../test/support/createDownloadTest';
 import {
   MEGABYTE,
@@ -5,6 +6,7 @@ import {
   waitForSavedBytes,
   waitForStatus,
 } from '../../../test/support/downloads';
+import { waitUntil } from '../../../test/support/waitUntil';
 import { selectVideos } from '../../db/queries/videos';
 import { SmbError } from '../../lib/errors/smbError';
 
@@ -110,4 +112,22 @@ it('continues with the next download after a failure', async () => {
   await startDownloads(test, 'A.mkv', 'B.mkv');
   await waitForStatus(test, 'done', 1);
   expect(await waitForStatus(test, 'failed')).toMatchObject({ error: 'refused' });
+});
+
+it('skips progress writes while the database is busy, and then saves the latest value', async () => {
+  const test = await createDownloadTest();
+  const release = test.downloader.holdAt(0);
+  test.downloader.holdAt(3 * MEGABYTE);
+  await startDownloads(test, 'A.mkv');
+  const [{ partialPath }] = await waitUntil(() =>
+    test.downloader.transfers.length > 0 ? test.downloader.transfers : null,
+  );
+  const { database } = test.services;
+  const update = jest.spyOn(database, 'update');
+  await database.runTransaction(async () => {
+    release();
+    await waitUntil(() => existsSync(partialPath) && statSync(partialPath).size === 3 * MEGABYTE);
+    expect(update).toHaveBeenCalledTimes(1);
+  });
+  await waitForSavedBytes(test, 3 * MEGABYTE);
 });

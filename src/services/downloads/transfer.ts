@@ -26,6 +26,7 @@ export interface TransferOptions {
 export class Transfer {
   /** The server of the latest request, which differs from the record's after a move. */
   private serverId: number;
+  private progressWrite: Promise<void> | null = null;
 
   constructor(
     private readonly context: ServiceContext,
@@ -50,6 +51,8 @@ export class Transfer {
         if (getErrorCode(error) !== 'sourceChanged' || attemptCount === MAX_ATTEMPT_COUNT) {
           return this.getFailureOutcome(error);
         }
+      } finally {
+        await this.progressWrite;
       }
     }
   }
@@ -150,11 +153,25 @@ export class Transfer {
     }
   }
 
+  /** Keeps one write in flight, so that a busy database skips steps instead of falling behind. */
   private saveBytesDone(bytesDone: number): void {
-    // A lost write only makes the next attempt start earlier.
-    this.updateRecord({ bytesDone }).catch((error: unknown) =>
-      this.context.adapters.logError(`Saving bytesDone ${bytesDone} failed`, error),
-    );
+    this.store.setUnsavedChanges(this.options.downloadId, { bytesDone });
+    this.progressWrite ??= this.writeProgress();
+  }
+
+  private async writeProgress(): Promise<void> {
+    let bytesDone: number;
+    do {
+      bytesDone = this.record.bytesDone;
+      // A lost write only makes the next launch resume earlier.
+      await this.updateRecord({ bytesDone }).catch((error: unknown) =>
+        this.context.adapters.logError(
+          `Saving the progress of downloadId ${this.options.downloadId} failed`,
+          error,
+        ),
+      );
+    } while (bytesDone !== this.record.bytesDone);
+    this.progressWrite = null;
   }
 
   private updateRecord(changes: Partial<DownloadRecord>): Promise<void> {

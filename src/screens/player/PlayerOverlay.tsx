@@ -80,7 +80,7 @@ export function PlayerOverlay(): ReactElement {
       {isVisible && (isLocked ? <UnlockButton /> : <Controls />)}
       <WaitIndicator />
       <SkipFeedback />
-      {!isLocked && <ResumeNotice />}
+      {!isLocked && openMenu === null && <ResumeNotice />}
       {!isLocked && <UpNextCard areControlsVisible={isVisible} />}
       {openMenu !== null && <PlayerMenu name={openMenu} />}
     </View>

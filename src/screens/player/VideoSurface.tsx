@@ -47,12 +47,7 @@ export function VideoSurface({ children }: { children: ReactNode }): ReactElemen
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={StyleSheet.absoluteFill}>
           <Animated.View
-            style={[
-              styles.picture,
-              styles.black,
-              isLocked && overlayStyles.untouchable,
-              pictureStyle,
-            ]}
+            style={[styles.picture, isLocked && overlayStyles.untouchable, pictureStyle]}
           >
             <ZoomView ref={zoomRef} onZoomChange={setIsZoomed}>
               {/* Android's VLC view stops when view flattening moves it to another parent. */}

@@ -23,26 +23,36 @@ import { useServices } from './services';
 
 const RECENTLY_ADDED_RANGE = { offset: 0, limit: 15 };
 
-/** For every query whose result holds a `LibraryItem`. */
-export const LIBRARY_QUERY_META: QueryMeta = {
-  invalidatedBy: ['indexChanged', 'videoInfoChanged', 'playbackStateChanged', 'downloadsChanged'],
+/** For a query whose result holds a `LibraryItem`. */
+export const ITEM_QUERY_META: QueryMeta = {
+  invalidatedBy: ['indexChanged', 'playbackStateChanged', 'downloadsChanged'],
 };
+
+/** For one whose durations or resolutions are displayed. They arrive with each extracted frame. */
+export const VIDEO_INFO_QUERY_META: QueryMeta = {
+  invalidatedBy: [...ITEM_QUERY_META.invalidatedBy, 'videoInfoChanged'],
+};
+
+function getSectionMeta(section: LibrarySection): QueryMeta {
+  return section === 'homeVideos' ? VIDEO_INFO_QUERY_META : ITEM_QUERY_META;
+}
 
 function useLibraryQuery<Result>(
   key: QueryKey,
+  meta: QueryMeta,
   fetchResult: (library: LibraryService) => Promise<Result>,
 ): UseQueryResult<Result> {
   const { library } = useServices();
   return useQuery({
     queryKey: ['library', ...key],
     queryFn: () => fetchResult(library),
-    meta: LIBRARY_QUERY_META,
+    meta,
   });
 }
 
 export function useLibraryItems(view: LibraryView): PagedList<LibraryItem> {
   const { library } = useServices();
-  return usePagedQuery(['library', 'items', view], LIBRARY_QUERY_META, (range) =>
+  return usePagedQuery(['library', 'items', view], getSectionMeta(view.section), (range) =>
     library.listItems(view, range),
   );
 }
@@ -51,31 +61,37 @@ export function useItemCount({
   section,
   filter,
 }: Omit<LibraryView, 'sort'>): UseQueryResult<number> {
-  return useLibraryQuery(['count', section, filter], (library) =>
+  return useLibraryQuery(['count', section, filter], ITEM_QUERY_META, (library) =>
     library.countItems({ section, filter }),
   );
 }
 
 export function useRecentlyAdded(section: LibrarySection): UseQueryResult<LibraryItem[]> {
-  return useLibraryQuery(['recentlyAdded', section], (library) =>
+  return useLibraryQuery(['recentlyAdded', section], getSectionMeta(section), (library) =>
     library.listItems({ section, sort: 'dateAdded', filter: 'all' }, RECENTLY_ADDED_RANGE),
   );
 }
 
 export function useContinueWatching(): UseQueryResult<LibraryVideo[]> {
-  return useLibraryQuery(['continueWatching'], (library) => library.listContinueWatching());
+  return useLibraryQuery(['continueWatching'], ITEM_QUERY_META, (library) =>
+    library.listContinueWatching(),
+  );
 }
 
 export function useNextUp(): UseQueryResult<LibraryVideo[]> {
-  return useLibraryQuery(['nextUp'], (library) => library.listNextUp());
+  return useLibraryQuery(['nextUp'], VIDEO_INFO_QUERY_META, (library) => library.listNextUp());
 }
 
 export function useVideoDetail(contentKey: string): UseQueryResult<VideoDetail | null> {
-  return useLibraryQuery(['video', contentKey], (library) => library.getVideoDetail(contentKey));
+  return useLibraryQuery(['video', contentKey], VIDEO_INFO_QUERY_META, (library) =>
+    library.getVideoDetail(contentKey),
+  );
 }
 
 export function useShowDetail(showKey: string): UseQueryResult<ShowDetail | null> {
-  return useLibraryQuery(['show', showKey], (library) => library.getShowDetail(showKey));
+  return useLibraryQuery(['show', showKey], ITEM_QUERY_META, (library) =>
+    library.getShowDetail(showKey),
+  );
 }
 
 /** Keeps the previous season's episodes while another loads, so that the list does not jump. */
@@ -87,7 +103,7 @@ export function useEpisodes(
   return useQuery({
     queryKey: ['library', 'episodes', showKey, season],
     queryFn: () => library.listEpisodes(showKey, season),
-    meta: LIBRARY_QUERY_META,
+    meta: VIDEO_INFO_QUERY_META,
     placeholderData: keepPreviousData,
   });
 }

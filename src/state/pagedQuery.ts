@@ -26,10 +26,14 @@ export function usePagedQuery<Item>(
       page.length < PAGE_SIZE ? null : offset + PAGE_SIZE,
   });
   async function loadNextPage(): Promise<void> {
-    // The first call only joins a refetch that is running, so that the refetch is not lost.
-    const result = await fetchNextPage({ cancelRefetch: false });
-    const isPageAdded = result.data?.pages.length !== data?.pages.length;
-    if (!isPageAdded && result.hasNextPage) await fetchNextPage({ cancelRefetch: false });
+    // A call joins a running refetch, and an invalidation cancels it; neither adds a page.
+    let result;
+    do result = await fetchNextPage({ cancelRefetch: false });
+    while (
+      result.hasNextPage &&
+      !result.isError &&
+      result.data?.pages.length === data?.pages.length
+    );
   }
   return {
     items: useMemo(() => data?.pages.flat(), [data]),

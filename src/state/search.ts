@@ -1,7 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import type { SearchGroup, SearchMatch, SearchResult } from '../lib/search/types';
-import { LIBRARY_QUERY_META } from './library';
+import { ITEM_QUERY_META, VIDEO_INFO_QUERY_META } from './library';
 import { usePagedQuery, type PagedList } from './pagedQuery';
 import { usePreference, useUpdatePreferences } from './preferences';
 import { useServices } from './services';
@@ -20,14 +21,16 @@ export function useSearch(text: string): UseQueryResult<SearchResult & { query: 
   return useQuery({
     queryKey: ['search', query],
     queryFn: async () => ({ ...(await search.searchLibrary(query)), query }),
-    meta: LIBRARY_QUERY_META,
+    meta: ITEM_QUERY_META,
+    // A hidden Search tab must not scan the library again for each batch of a crawl.
+    subscribed: useIsFocused(),
     placeholderData: keepPreviousData,
   });
 }
 
 export function useSearchMatches(query: string, group: SearchGroup): PagedList<SearchMatch> {
   const { search } = useServices();
-  return usePagedQuery(['search', query, group], LIBRARY_QUERY_META, (range) =>
+  return usePagedQuery(['search', query, group], VIDEO_INFO_QUERY_META, (range) =>
     search.listMatches(query, group, range),
   );
 }

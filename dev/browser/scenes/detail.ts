@@ -5,11 +5,6 @@ async function openVideo({ app, navigate }: SceneContext, title: string): Promis
   await navigate('VideoDetail', { contentKey });
 }
 
-async function openShow({ app, navigate }: SceneContext, episodeTitle: string): Promise<void> {
-  const { showKey } = await app.evaluate((handle, name) => handle.findVideo(name), episodeTitle);
-  await navigate('ShowDetail', { showKey: showKey ?? '' });
-}
-
 export const scenes: Scene[] = [
   {
     name: 'video',
@@ -32,9 +27,9 @@ export const scenes: Scene[] = [
   {
     name: 'show',
     hasProgress: true,
-    async run(context) {
-      const { page, capture } = context;
-      await openShow(context, 'Paper Lanterns');
+    async run({ page, app, navigate, capture }) {
+      const { showKey } = await app.evaluate(({ findVideo }) => findVideo('Paper Lanterns'));
+      await navigate('ShowDetail', { showKey: showKey ?? '' });
       await capture('top');
       await page.getByRole('button', { name: 'Season 1', exact: true }).hover();
       await page.mouse.wheel(0, 600);
@@ -53,7 +48,9 @@ export const scenes: Scene[] = [
         .first()
         .click();
       await capture('longTitle');
-      await openShow(context, '夜明けの港と七つの灯台の物語');
+      await page.getByRole('button', { name: 'Back' }).click();
+      await page.getByRole('tab', { name: 'TV' }).click();
+      await page.getByRole('button', { name: /^夜明け/ }).click();
       await capture('cjk');
       await app.evaluate(({ share, services }) => {
         for (const part of [1, 2])

@@ -37,7 +37,9 @@ export function Breadcrumb({ ancestorNames, summary, onAscend }: BreadcrumbProps
               {name}
             </Text>
           </Touchable>
-          <Icon name="chevron-forward" size={12} color="secondaryText" />
+          {(index < ancestorNames.length - 1 || summary !== '') && (
+            <Icon name="chevron-forward" size={12} color="secondaryText" />
+          )}
         </Fragment>
       ))}
       <Text variant="detail" color="secondaryText" hasTabularDigits style={styles.summary}>

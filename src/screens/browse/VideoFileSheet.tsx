@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { formatBytes } from '../../lib/format/units';
 import { getFileName } from '../../lib/media/paths';
 import type { Video } from '../../lib/media/types';
 import { ActionSheet, type SheetAction } from '../../ui/ActionSheet';
@@ -25,7 +24,6 @@ export function VideoFileSheet({
     <ActionSheet
       {...overlayProps}
       title={file ? getFileName(file.path) : video.title}
-      subtitle={file ? formatBytes(file.size) : undefined}
       actions={actions}
     />
   );

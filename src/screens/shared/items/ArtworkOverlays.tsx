@@ -18,7 +18,6 @@ function BadgeText({ text }: { text: string }): ReactElement {
     <Text
       variant="caption"
       weight="bold"
-      hasTabularDigits
       numberOfLines={1}
       allowFontScaling={false}
       style={styles.overArtwork}

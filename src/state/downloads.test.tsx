@@ -20,13 +20,13 @@ async function renderHooksBeforeFirstByte() {
   await waitUntil(() => test.downloader.transfers.length > 0);
   const [running, queued] = test.services.downloads.getSnapshot().downloads;
   const hooks = {
-    list: useDownloads,
-    count: usePendingDownloadCount,
-    downloadedKeys: useDownloadedKeys,
-    runningStatus: () => useDownload('A.mkv'),
-    runningProgress: () => useDownloadProgress(running),
-    queuedStatus: () => useDownload('B.mkv'),
-    queuedProgress: () => useDownloadProgress(queued),
+    useDownloads,
+    usePendingDownloadCount,
+    useDownloadedKeys,
+    useRunningStatus: () => useDownload('A.mkv'),
+    useRunningProgress: () => useDownloadProgress(running),
+    useQueuedStatus: () => useDownload('B.mkv'),
+    useQueuedProgress: () => useDownloadProgress(queued),
   };
   const onRender = jest.fn();
   function Probe({ name, useValue }) {
@@ -57,7 +57,7 @@ it('re-renders only the progress of the running download on a progress event', a
     releaseFirstChunk();
     await waitUntil(() => test.services.downloads.getSnapshot().progress?.bytesDone === MEGABYTE);
   });
-  expect(listRenderedNames()).toEqual(['runningProgress']);
+  expect(listRenderedNames()).toEqual(['useRunningProgress']);
 });
 
 it('re-renders no other download when one changes its status', async () => {
@@ -66,5 +66,5 @@ it('re-renders no other download when one changes its status', async () => {
     await test.services.downloads.pauseDownloads([2]);
     await waitForStatus(test, 'paused', 1);
   });
-  expect(listRenderedNames()).toEqual(['list', 'queuedStatus']);
+  expect(listRenderedNames()).toEqual(['useDownloads', 'useQueuedStatus']);
 });

@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { requireNativeModule } from 'expo';
 import { AppState, PermissionsAndroid, Platform } from 'react-native';
 import type { DownloadActivityContent } from '../downloadActivity';
 import { createDownloadActivity } from './downloadActivity';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('expo', () => {
   const expo = jest.requireActual('expo');
@@ -24,8 +25,8 @@ jest.mock('expo', () => {
   return { ...expo, requireNativeModule: getModule, requireOptionalNativeModule: getModule };
 });
 
-const transferModule = require('expo').requireNativeModule('BackgroundTransfer');
-const activityModule = require('expo').requireNativeModule('ExpoLiveActivity');
+const transferModule = requireNativeModule('BackgroundTransfer');
+const activityModule = requireNativeModule('ExpoLiveActivity');
 
 const RUNNING: DownloadActivityContent = {
   phase: 'transferring',

@@ -10,6 +10,7 @@ import { Notice } from '../../ui/Notice';
 import { Screen, ScreenHeader } from '../../ui/Screen';
 import { GUTTER, MAX_READING_WIDTH, spacing } from '../../ui/tokens';
 import { useScreenInsets } from '../../ui/useScreenInsets';
+import { RemovalDialog } from '../shared/download/RemovalDialog';
 import { useDownloadSheet } from '../shared/download/useDownloadSheet';
 import { useSheetSubject } from '../shared/items/useSheetSubject';
 import { ActiveDownloadCard } from './ActiveDownloadCard';
@@ -17,7 +18,6 @@ import { DownloadRow } from './DownloadRow';
 import { DownloadsMenu } from './DownloadsMenu';
 import { GroupHeader } from './GroupHeader';
 import { createListItems, type ListItem } from './listItems';
-import { RemovalDialog } from './RemovalDialog';
 import { StorageBar } from './StorageBar';
 
 /** Rows move as downloads finish, and the list must not scroll to follow them. */

@@ -1,7 +1,10 @@
 import { useState, type ReactElement } from 'react';
+import type { Download } from '../../../lib/downloads/types';
 import type { Video } from '../../../lib/media/types';
 import { useDownloadedKeys } from '../../../state/downloads';
 import { IconButton } from '../../../ui/IconButton';
+import { useSheetSubject } from '../items/useSheetSubject';
+import { RemovalDialog } from './RemovalDialog';
 import { SeasonDownloadSheet } from './SeasonDownloadSheet';
 
 const BUTTON_SIZE = 50;
@@ -15,6 +18,7 @@ interface SeasonDownloadButtonProps {
 /** A circle like the detail screens' `DownloadButton`, which opens the choices for a season. */
 export function SeasonDownloadButton({ videos, label }: SeasonDownloadButtonProps): ReactElement {
   const [sheetState, setSheetState] = useState<'unmounted' | 'open' | 'closing'>('unmounted');
+  const removal = useSheetSubject<Download[]>();
   const downloadedKeys = useDownloadedKeys();
   const isDownloaded =
     videos.length > 0 && videos.every(({ contentKey }) => downloadedKeys.has(contentKey));
@@ -33,11 +37,13 @@ export function SeasonDownloadButton({ videos, label }: SeasonDownloadButtonProp
         <SeasonDownloadSheet
           videos={videos}
           title={label}
+          onRemove={removal.openSheet}
           isOpen={sheetState === 'open'}
           onClose={() => setSheetState('closing')}
           onDismissed={() => setSheetState('unmounted')}
         />
       )}
+      <RemovalDialog {...removal.overlayProps} downloads={removal.subject ?? []} />
     </>
   );
 }

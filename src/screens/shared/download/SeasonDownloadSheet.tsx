@@ -17,12 +17,14 @@ import type { OverlayProps } from '../../../ui/Overlay';
 interface SeasonDownloadSheetProps extends OverlayProps {
   videos: Video[];
   title: string;
+  onRemove(downloads: Download[]): void;
 }
 
 /** States the size of each choice before anything is queued. */
 export function SeasonDownloadSheet({
   videos,
   title,
+  onRemove,
   ...overlayProps
 }: SeasonDownloadSheetProps): ReactElement {
   const { mutate: runCommand } = useDownloadCommand();
@@ -74,8 +76,7 @@ export function SeasonDownloadSheet({
       icon,
       hint: summarizeDownloads(selection, 'episode'),
       isDestructive: true,
-      onPress: () =>
-        runCommand((downloads) => downloads.removeDownloads(selection.map(({ id }) => id))),
+      onPress: () => onRemove(selection),
     };
   }
 

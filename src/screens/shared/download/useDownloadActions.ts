@@ -76,7 +76,7 @@ export function useDownloadActions(video: Video | null): SheetAction[] {
     case 'needsPassword':
       return [
         {
-          label: 'Enter password',
+          label: 'Sign in',
           icon: 'key-outline',
           onPress: () => navigation.navigate('EditServer', { serverId }),
         },

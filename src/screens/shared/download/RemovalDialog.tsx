@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { sumBy } from '../../lib/downloads/progress';
-import type { Download } from '../../lib/downloads/types';
-import { formatBytes, formatCount } from '../../lib/format/units';
-import { useDownloadCommand } from '../../state/downloads';
-import { ConfirmDialog } from '../../ui/ConfirmDialog';
-import type { OverlayProps } from '../../ui/Overlay';
+import { sumBy } from '../../../lib/downloads/progress';
+import type { Download } from '../../../lib/downloads/types';
+import { formatBytes, formatCount } from '../../../lib/format/units';
+import { useDownloadCommand } from '../../../state/downloads';
+import { ConfirmDialog } from '../../../ui/ConfirmDialog';
+import type { OverlayProps } from '../../../ui/Overlay';
 
 export function RemovalDialog({
   downloads,

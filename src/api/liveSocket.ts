@@ -1,4 +1,4 @@
-export interface LiveSocketListener {
+interface LiveSocketListener {
   onOpen(): void;
   /** `topic` is `progress`, `devices` or `backups`. */
   onChange(topic: string): void;

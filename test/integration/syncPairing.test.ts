@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { readdirSync, readFileSync } from 'node:fs';
-import { createServer } from 'node:http';
+import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 import { DEVICE_SECRET_KEY } from '../../src/services/sync/deviceSession';
@@ -11,6 +11,15 @@ import { startSyncServer } from '../support/syncServer';
 import { waitUntil } from '../support/waitUntil';
 
 const WRONG_CODE = 'UUUUUUUU';
+
+async function pairThroughWebServer(handleRequest: RequestListener) {
+  const webServer = createServer(handleRequest);
+  await once(webServer.listen(0, '127.0.0.1'), 'listening');
+  addCleanup(() => webServer.close().closeAllConnections());
+  const serverUrl = `http://127.0.0.1:${(webServer.address() as AddressInfo).port}`;
+  const { sync } = (await createTestServices()).services;
+  await sync.pairDevice({ serverUrl, code: WRONG_CODE, deviceName: 'Phone' });
+}
 
 it('keeps the device secret in the keystore and out of the database', async () => {
   const phone = await createPairedApp(await startSyncServer(), 'Phone');
@@ -46,18 +55,20 @@ it('keeps the current pairing when a new code is refused', async () => {
 
 it.each([200, 404])('sends no code to another service that answers HTTP %d', async (status) => {
   const requestedPaths = [];
-  const webServer = createServer((request, response) => {
+  const pairing = pairThroughWebServer((request, response) => {
     requestedPaths.push(request.url);
-    response.writeHead(status, { Connection: 'close' }).end('<html></html>');
+    response.writeHead(status).end('<html></html>');
   });
-  await once(webServer.listen(0, '127.0.0.1'), 'listening');
-  addCleanup(() => webServer.close());
-  const serverUrl = `http://127.0.0.1:${(webServer.address() as AddressInfo).port}`;
-  const { sync } = (await createTestServices()).services;
-  await expect(
-    sync.pairDevice({ serverUrl, code: WRONG_CODE, deviceName: 'Phone' }),
-  ).rejects.toMatchObject({ code: 'notSyncServer' });
+  await expect(pairing).rejects.toMatchObject({ code: 'notSyncServer' });
   expect(requestedPaths).toEqual(['/health']);
+});
+
+it('refuses an address that redirects to the server', async () => {
+  const server = await startSyncServer();
+  const pairing = pairThroughWebServer((request, response) => {
+    response.writeHead(308, { Location: `${server.url}${request.url}` }).end();
+  });
+  await expect(pairing).rejects.toMatchObject({ code: 'redirected' });
 });
 
 it('learns at once that it was revoked, and sends its changes after pairing again', async () => {

@@ -3,7 +3,7 @@ import { and, count, eq, gt, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../database';
 import { playbackStates, type PlaybackState } from '../schema/playbackStates';
 
-export type ProgressEntry = Omit<PlaybackState, 'isSynced'>;
+type ProgressEntry = Omit<PlaybackState, 'isSynced'>;
 
 /** The server's limit. A longer key would make it reject the whole batch. */
 const MAX_CONTENT_KEY_LENGTH = 640;

@@ -9,6 +9,10 @@ const TEXT_BY_CODE = {
     title: 'No Homereel server at this address',
     hint: 'Use the address that the server shows next to its pairing code.',
   },
+  redirected: {
+    title: 'This address leads to another one',
+    hint: 'Enter the address that it leads to, which usually starts with https://.',
+  },
   invalidCode: {
     title: 'Wrong or expired code',
     hint: 'A code works once, for 10 minutes. Check it or get a new one.',

@@ -5,6 +5,7 @@ import type { RootStackParams } from '../../navigation/routes';
 import { useAdapters } from '../../state/services';
 import { usePairDevice } from '../../state/sync';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
+import { haptics } from '../../ui/haptics';
 import { Notice } from '../../ui/Notice';
 import { showToast } from '../../ui/Toast';
 import { SyncErrorNotice } from './syncErrors';
@@ -74,7 +75,9 @@ export function PairingLinkPrompt({
           key={`${url} ${code}`}
           request={request}
           pairedServerUrl={pairedServerUrl}
-          onConfirm={() => pairing.mutate(request, { onSuccess: () => showToast('Paired') })}
+          onConfirm={() =>
+            pairing.mutateAsync(request).then(() => showToast('Paired'), haptics.signalFailure)
+          }
           onDismissed={onClearLink}
         />
       )}

@@ -46,7 +46,8 @@ export function SyncScreen({ navigation, route }: RootScreenProps<'Sync'>): Reac
   return (
     <Screen>
       <ScreenHeader title="Sync and backup" onBack={navigation.goBack} />
-      <ScreenColumn>
+      {/* The key resets the scroll position after pairing and unpairing. */}
+      <ScreenColumn key={status?.deviceId}>
         {isError && <SyncErrorNotice code="failed" />}
         {status === undefined ? (
           !isError && <Skeleton width="100%" height={148} radius={radii.lg} />

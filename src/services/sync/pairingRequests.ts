@@ -12,6 +12,8 @@ async function connectToServer(serverUrl: string): Promise<ApiClient> {
   const { data, response } = await sendWithTimeout((signal) => client.GET('/health', { signal }), {
     timeoutMs: HEALTH_TIMEOUT_MS,
   });
+  // A redirect would drop the bearer token, and WebSockets do not follow one.
+  if (response.redirected) throw new SyncError('redirected', `${serverUrl} redirects`);
   if (data?.service === 'homereel-server') return client;
   const code = response.status >= 500 ? 'unreachable' : 'notSyncServer';
   throw new SyncError(code, `/health at ${serverUrl} answered with HTTP ${response.status}`);

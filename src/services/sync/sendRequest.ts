@@ -12,7 +12,7 @@ export interface ApiResult<Data> {
   response: Response;
 }
 
-export interface RequestOptions {
+interface RequestOptions {
   signal?: AbortSignal;
   timeoutMs?: number;
 }

@@ -49,16 +49,18 @@ export function readIndex({ database }: { database: Queryable }) {
 
     async savePosition(filePath: string, positionSec: number): Promise<void> {
       const { contentKey } = await getVideo(filePath);
+      const state = {
+        contentKey,
+        positionSec,
+        durationSec: 6000,
+        finished: false,
+        updatedAt: Date.now(),
+        isSynced: true,
+      };
       await database
         .insert(playbackStates)
-        .values({
-          contentKey,
-          positionSec,
-          durationSec: 6000,
-          finished: false,
-          updatedAt: Date.now(),
-          isSynced: true,
-        });
+        .values(state)
+        .onConflictDoUpdate({ target: playbackStates.contentKey, set: state });
     },
 
     async getPosition(filePath: string): Promise<number | undefined> {

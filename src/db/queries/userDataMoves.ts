@@ -16,13 +16,15 @@ function selectIndexedVideos(
   condition: SQL | undefined,
 ): Promise<IndexedVideo[]> {
   const { id, shareId, path, size, modifiedAt, addedInCrawl, seenInCrawl } = fileEntries;
-  const { contentKey, titleKey } = mediaItems;
-  const identity = sql<string>`json_array(type, titleKey, year, season, episode, part, title)`;
+  const { contentKey, titleKey, year } = mediaItems;
+  const identity = sql<string>`json_array(
+    type, titleKey, season, episode, airDate, part, iif(type = 'episode' AND episode IS NULL, title, NULL))`;
   return database
     .select({
       fileId: id,
       contentKey,
       titleKey,
+      year,
       identity,
       shareId,
       path,

@@ -1,6 +1,7 @@
 import { getFileName, getParentPath } from '../media/paths';
 import {
   AMBIGUOUS_EXTRAS_PATTERN,
+  COLLECTION_PATTERN,
   DISC_PATTERN,
   EXTRAS_PATTERN,
   GENERIC_PATTERN,
@@ -65,7 +66,7 @@ function parseMovieDirectory(
   { text, tagIndex, hasTags }: Name,
   library: LibraryKind | null,
 ): DirectoryContext['movie'] {
-  if (!hasTags && !/\d{4}/.test(text)) return null;
+  if ((!hasTags && !/\d{4}/.test(text)) || COLLECTION_PATTERN.test(text)) return null;
   const { title, year } = parseMovieTitle(text, tagIndex);
   const isRelease = hasTags && (year !== null || hasSourceTag(text));
   const isDated = year !== null && (library === 'movies' || findBracketedYear(text) !== null);
@@ -81,7 +82,7 @@ function isExtrasDirectory(
   const isInShow = season !== null || (library === 'tv' && show !== null);
   if (EXTRAS_PATTERN.test(text)) return isInShow || movie !== null || library === 'movies';
   const isInMovie = movie !== null && (movie.isRelease || library !== null);
-  return (season !== null || isInMovie) && AMBIGUOUS_EXTRAS_PATTERN.test(text);
+  return (isInShow || isInMovie) && AMBIGUOUS_EXTRAS_PATTERN.test(text);
 }
 
 /** Reads `Season 2`, `Title S02 1080p` and `Title S02E05`. */

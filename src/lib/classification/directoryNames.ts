@@ -9,7 +9,7 @@ const QUALITY_SUFFIX = fragment`(?:${SEPARATOR}*\(?(?:hd|uhd|4k|3d|\d{3,4}p|kids
 export const LIBRARY_PATTERNS: [LibraryKind, RegExp][] = [
   [
     'homeVideos',
-    pattern`^(?:my\s|our\s)?(?:(?:home|family|personal)${SEPARATOR}?videos?|home${SEPARATOR}?(?:movies?|films?))(?:\s[\d\s-]+)?$`,
+    pattern`^(?:my\s|our\s)?(?:(?:home|family|personal)${SEPARATOR}?videos?|home${SEPARATOR}?(?:movies?|films?))\b(?!\s\(\d{4}\))`,
   ],
   [
     'movies',
@@ -42,6 +42,9 @@ export const GENERIC_PATTERN = pattern`^(?:
 export const TRANSPARENT_PATTERN = pattern`^(?:
   video\sts | bdmv | stream | episodes | \d{3,4}p | (?=(?:[a-z-]*\d){5})[\da-z]{16,} | [\da-z]{8}(?:-[\da-z]{6,12}){3,}
 )$`;
+
+/** Directories of several movies. */
+export const COLLECTION_PATTERN = pattern`\b(?:collection|trilogy|saga|box\s?set|best\sof|top\s\d+|movies|films)\b | \d{4}\s?-\s?\d{4}\b`;
 
 export const DISC_PATTERN = pattern`^(?:cd|dvd|dis[ck]|part|vol(?:ume)?|book|arc)${SEPARATOR}*(\d{1,2})$`;
 

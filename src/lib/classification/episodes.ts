@@ -82,7 +82,12 @@ export function describeEpisode({ directory }: VideoFile, marker: EpisodeMarker)
   const season = parsed.season ?? directory.season;
   const { episode, endEpisode } =
     season === null || marker.season !== null ? marker : splitSeasonFromEpisode(marker, season);
-  const isNumberedPerDisc = marker.season === null && directory.disc !== null;
+  // Each disc, each kind of special and each story arc can count from 1.
+  const isArc = season === null && parsed.show.title === '' && !isTitleLast;
+  const isNumberedLocally =
+    marker.season === null &&
+    marker.airDate === null &&
+    (directory.disc !== null || season === 0 || isArc);
   return createClassification({
     type: 'episode',
     title: show.title || UNKNOWN_SHOW_TITLE,
@@ -97,7 +102,7 @@ export function describeEpisode({ directory }: VideoFile, marker: EpisodeMarker)
     isAmbiguous:
       show.title === '' ||
       episode === 0 ||
-      isNumberedPerDisc ||
+      isNumberedLocally ||
       SUBDIVISION_PATTERN.test(marker.suffix),
   });
 }

@@ -141,6 +141,8 @@ export function findAbsoluteNumber(file: VideoFile): EpisodeMarker | null {
   if (!canBeLooseEpisode(file)) return null;
   const text = getTextBeforeTags(file);
   const isRelease = name.hasTags || /\[.*\]/.test(name.text);
+  // "Rome 02 1080p.mp4" can come from a video editor.
+  const isExport = !file.isRipContainer && !hasSourceTag(name.text) && !name.text.includes('[');
   const dashedMarker = findEpisodeMarker(text, DASHED_NUMBER_PATTERNS);
   // "Room 237 (2012)" and "Rocky - 2 (1979)" are movies, while "Title - 05 (2012)" is an episode.
   const acceptsYear =
@@ -150,7 +152,8 @@ export function findAbsoluteNumber(file: VideoFile): EpisodeMarker | null {
   let marker: EpisodeMarker | null = null;
   if (library === 'tv' || name.isFansub || hasBroadcastTag(name.text))
     marker = findBareNumber(file);
-  else if (isRelease) marker = dashedMarker ?? findEpisodeMarker(text, PADDED_NUMBER_PATTERNS);
+  else if (isRelease)
+    marker = dashedMarker ?? (isExport ? null : findEpisodeMarker(text, PADDED_NUMBER_PATTERNS));
   else if (file.isRipContainer && /-\s\d\d/.test(text)) marker = dashedMarker;
   else if (/\s-\s\d{3}\s-\s/.test(text)) marker = dashedMarker;
 

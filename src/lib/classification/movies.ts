@@ -1,7 +1,7 @@
 import { findPart, splitTrailingPart } from './parts';
 import { pattern } from './patterns';
-import { hasEditionOrLanguageTag, hasSourceTag } from './releaseTags';
-import { createTitleKey, findBracketedYear, parseMovieTitle } from './titles';
+import { findTagIndex, hasEditionOrLanguageTag, hasSourceTag } from './releaseTags';
+import { cleanTitle, createTitleKey, findBracketedYear, parseMovieTitle } from './titles';
 import type { Classification } from './types';
 import { createClassification, type VideoFile } from './videoFile';
 
@@ -9,8 +9,8 @@ import { createClassification, type VideoFile } from './videoFile';
 const PLACEHOLDER_PATTERN = pattern`^(?:movie|film|video|main|feature|full[\s.]?movie)?$`;
 /** The streams of a DVD or Blu-ray, and the titles of a disc rip. */
 const DISC_STREAM_PATTERN = pattern`^(?:vts\s\d\d\s\d|\d{5}|title\s?t?\d\d)$`;
-/** A number or letter that tells apart the files of one title and year. */
-const SEQUENCE_PATTERN = pattern`(?:^|[\s.(-])(?:t?\d{1,3}|[a-d])\)?$ | \b(?:vol(?:ume)?|day|tape|reel|act)[\s.]?\d`;
+/** A number or letter that tells apart the files of one directory. */
+const SEQUENCE_PATTERN = pattern`(?:^|[\s.(-])(?:t?\d{1,2}|[a-d])\)?$ | \b(?:vol(?:ume)?|day|tape|reel|act)[\s.]?\d`;
 /** `group-title-1080p`, the abbreviated file name in the directory of a release. */
 const SCENE_FILE_PATTERN = /^[a-z\d]+-[a-z\d.-]+$/;
 
@@ -21,17 +21,25 @@ function isSameTitle(fileTitle: string, directoryTitle: string): boolean {
   );
 }
 
+/** `Wedding (2015) - Speeches` is another video than `Wedding (2015)`, while an edition is not. */
+function hasUnknownLabel(suffix: string): boolean {
+  const label = cleanTitle(suffix.slice(0, findTagIndex(suffix)));
+  if (label === '' || hasSourceTag(suffix)) return false;
+  return !hasEditionOrLanguageTag(label) && !/\b(?:cut|edition|version)\b/i.test(label);
+}
+
 function describeMovieByDirectory(
-  { name, directory }: VideoFile,
+  { name, directory, isRipContainer }: VideoFile,
   movie: { title: string; year: number | null },
   fileTitle: string,
 ): Classification {
-  const { text, hasTags } = name;
+  const { text } = name;
   const isNamedAfterMovie = isSameTitle(fileTitle, movie.title) || isSameTitle(text, movie.title);
   const isOnlyVideo =
     directory.movie?.isRelease === true &&
     !DISC_STREAM_PATTERN.test(text) &&
-    (hasTags || !SEQUENCE_PATTERN.test(text));
+    !SEQUENCE_PATTERN.test(text) &&
+    (isRipContainer || !/[a-d]$/.test(text));
   return createClassification({
     type: 'movie',
     title: movie.title,
@@ -59,13 +67,14 @@ export function describeMovie(file: VideoFile): Classification {
     const classification = describeMovieByDirectory(file, movie, title);
     return { ...classification, part: part ?? classification.part };
   }
-  const isInSequence = part === null && !name.hasTags && SEQUENCE_PATTERN.test(parsed.suffix);
+
   return createClassification({
     type: 'movie',
     title: title || parsed.title || stem,
     year: parsed.year,
     part,
-    isAmbiguous: parsed.year === null || title === '' || isInSequence,
+    isAmbiguous:
+      parsed.year === null || title === '' || (part === null && hasUnknownLabel(parsed.suffix)),
   });
 }
 

@@ -6,7 +6,7 @@ export interface SeasonMarker {
   prefix: string;
 }
 
-const SPECIALS_PATTERN = pattern`^(?:specials?|sp[eé]ciaux|especiales|speciali)$`;
+const SPECIALS_PATTERN = pattern`^(?:specials?|sps|o[vna]as?|oads?|sp[eé]ciaux|especiales|speciali)$`;
 const NUMBER_WORDS = [
   'one',
   'two',

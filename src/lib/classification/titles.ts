@@ -14,6 +14,7 @@ const BRACKETED_YEAR_PATTERN = pattern`
   [([] (?:(?!${MONTH_OR_SEASON})[a-z][^()[\]\d]*\s)? (${YEAR}|18[89]\d) (?:[\s,-](?!\d\d\b)[^()[\]]*)? [\])]
 `;
 const BARE_YEAR_PATTERN = new RegExp(pattern`(?<![^\s.,([-])${YEAR}(?![^\s.,()[\]-])`, 'g');
+const LEADING_YEAR_PATTERN = pattern`^(${YEAR})\s-\s(?=\D)`;
 const SHOW_YEAR_PATTERN = pattern`[\s.-](${YEAR})[\s.([-]*$`;
 
 /** Removes annotations in brackets and replaces separating dots with spaces. */
@@ -65,7 +66,10 @@ export interface MovieTitle extends TitleAndYear {
 }
 
 export function parseMovieTitle(text: string, tagIndex: number): MovieTitle {
-  const match = findBracketedYear(text) ?? findBareYear(text, tagIndex);
+  const match =
+    findBracketedYear(text) ??
+    findBareYear(text, tagIndex) ??
+    toYearMatch(LEADING_YEAR_PATTERN.exec(text));
   if (match?.index === 0) {
     const remainder = text.slice(match.endIndex);
     return { ...parseMovieTitle(remainder, findTagIndex(remainder)), year: match.year };
@@ -93,5 +97,6 @@ export function parseShowTitle(text: string): TitleAndYear {
 export function parseEpisodeTitle(text: string): string | null {
   const tagIndex = findTagIndex(text);
   const title = cleanTitle(removeTrailingTags(text.slice(0, tagIndex), tagIndex < text.length));
-  return title === '' ? null : title;
+  // Sonarr puts the absolute number of an anime episode before its title.
+  return title === '' ? null : title.replace(/^\d{3,4}(?:-\d+)? - /, '');
 }

@@ -5,7 +5,8 @@ export interface IndexedVideo {
   fileId: number;
   contentKey: string;
   titleKey: string;
-  /** The type, title, year and numbers. */
+  year: number | null;
+  /** The type, title and numbers. */
   identity: string;
   shareId: number;
   path: string;
@@ -24,6 +25,13 @@ function findOnly(candidates: IndexedVideo[]): IndexedVideo | undefined {
   return candidates.every(({ contentKey }) => contentKey === candidates[0]?.contentKey)
     ? candidates[0]
     : undefined;
+}
+
+function isSameContent(first: IndexedVideo, second: IndexedVideo): boolean {
+  return (
+    first.identity === second.identity &&
+    (first.year === second.year || first.year === null || second.year === null)
+  );
 }
 
 /** Finds the file that `lost` was moved to, renamed to or replaced by, if exactly one fits. */
@@ -52,8 +60,6 @@ export function findSuccessor(
   return (
     findOnly(renamedCopies) ??
     findOnly(renamedCopies.filter(isInSameDirectory)) ??
-    findOnly(
-      newerVideos.filter((video) => video.identity === lost.identity && isInSameDirectory(video)),
-    )
+    findOnly(newerVideos.filter((video) => isSameContent(video, lost) && isInSameDirectory(video)))
   );
 }

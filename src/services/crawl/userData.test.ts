@@ -36,6 +36,7 @@ describe('the position', () => {
     ['Movies/Film.avi', 'Movies/Film.avi'],
     ['Movies/Film.avi', 'Movies/Film.1080p.mkv'],
     ['Film (2019).avi', 'Movies/Film.2019.2160p.mkv'],
+    ['Show/Show 1x02.avi', 'Show/Show (2019) - S01E02 - Fog.mkv'],
   ])('survives the replacement of %s by the encode %s', async (oldPath, newPath) => {
     const test = await crawlFakeShare([oldPath]);
     await test.savePosition(oldPath, 120);

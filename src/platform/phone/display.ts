@@ -1,0 +1,39 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { NavigationBar } from 'expo-navigation-bar';
+import * as ScreenOrientation from 'expo-screen-orientation';
+import { Dimensions, Platform } from 'react-native';
+import type { Display, OrientationLock } from '../device';
+
+const KEEP_AWAKE_TAG = 'playback';
+const MIN_TABLET_WIDTH = 600;
+/** `ActivityInfo.SCREEN_ORIENTATION_LOCKED`. */
+const ANDROID_ORIENTATION_LOCKED = 14;
+
+function isTablet(): boolean {
+  const { width, height } = Dimensions.get('screen');
+  return Math.min(width, height) >= MIN_TABLET_WIDTH;
+}
+
+async function setOrientationLock(lock: OrientationLock): Promise<void> {
+  if (lock === 'current') {
+    return ScreenOrientation.lockPlatformAsync({
+      screenOrientationConstantAndroid: ANDROID_ORIENTATION_LOCKED,
+      screenOrientationArrayIOS: [await ScreenOrientation.getOrientationAsync()],
+    });
+  }
+  // ALL and PORTRAIT include upside down, which an iPhone with a notch rejects.
+  const { DEFAULT, LANDSCAPE, PORTRAIT_UP } = ScreenOrientation.OrientationLock;
+  const locks = { any: DEFAULT, landscape: LANDSCAPE, default: isTablet() ? DEFAULT : PORTRAIT_UP };
+  return ScreenOrientation.lockAsync(locks[lock]);
+}
+
+export const display: Display = {
+  setOrientationLock,
+
+  setKeepAwake: (isEnabled) =>
+    isEnabled ? activateKeepAwakeAsync(KEEP_AWAKE_TAG) : deactivateKeepAwake(KEEP_AWAKE_TAG),
+
+  async setImmersive(isEnabled) {
+    if (Platform.OS === 'android') NavigationBar.setHidden(isEnabled);
+  },
+};

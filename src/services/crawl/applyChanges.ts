@@ -12,7 +12,7 @@ import { moveUserData } from '../../db/queries/userDataMoves';
 import { createShowKey } from '../../lib/classification/contentKey';
 import { refreshShows, SHOW_CHUNK_SIZE } from './shows';
 import type { SliceChanges } from './sliceChanges';
-import { forEachChunk } from './timeSlicing';
+import { splitIntoChunks } from './timeSlicing';
 
 const ROWS_PER_STATEMENT = 300;
 
@@ -37,30 +37,29 @@ export async function applyChanges(
   transaction: Queryable,
   changes: SliceChanges,
 ): Promise<boolean> {
-  await forEachChunk(changes.entries, ROWS_PER_STATEMENT, async (entries) => {
+  for (const entries of splitIntoChunks(changes.entries, ROWS_PER_STATEMENT)) {
     for (const [path, fileId] of await upsertFileEntries(transaction, entries)) {
       const row = changes.videos.get(path) ?? changes.photos.get(path);
       if (row) row.fileId = fileId;
     }
-  });
+  }
 
   await deletePhotos(transaction, changes.stalePhotoFileIds);
-  await forEachChunk([...changes.photos.values()], ROWS_PER_STATEMENT, (rows) =>
-    upsertPhotos(transaction, rows),
-  );
+  for (const rows of splitIntoChunks([...changes.photos.values()], ROWS_PER_STATEMENT))
+    await upsertPhotos(transaction, rows);
 
   const newTitleKeys = await assignKnownShows(transaction, changes);
   const deletedKeys = await deleteMediaItems(transaction, changes.staleItemFileIds);
   const items = [...changes.videos.values()];
-  await forEachChunk(items, ROWS_PER_STATEMENT, (rows) => upsertMediaItems(transaction, rows));
+  for (const rows of splitIntoChunks(items, ROWS_PER_STATEMENT))
+    await upsertMediaItems(transaction, rows);
   await updatePrimaryVersions(transaction, [
     ...deletedKeys,
     ...changes.newKeysByOldKey.keys(),
     ...items.map(({ contentKey }) => contentKey),
   ]);
   // The summaries of existing shows are refreshed once, when the crawl ends.
-  await forEachChunk(newTitleKeys, SHOW_CHUNK_SIZE, (titleKeys) =>
-    refreshShows(transaction, titleKeys),
-  );
+  for (const titleKeys of splitIntoChunks(newTitleKeys, SHOW_CHUNK_SIZE))
+    await refreshShows(transaction, titleKeys);
   return moveUserData(transaction, changes.newKeysByOldKey);
 }

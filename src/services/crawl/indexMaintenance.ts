@@ -22,7 +22,7 @@ import { createVideoFields } from '../../lib/crawl/videoFields';
 import type { ServiceContext } from '../context';
 import type { EventBus } from '../events';
 import { refreshShows, SHOW_CHUNK_SIZE } from './shows';
-import { forEachChunk } from './timeSlicing';
+import { forEachChunk, yieldIfDue } from './timeSlicing';
 
 const DELETION_CHUNK_SIZE = 500;
 
@@ -59,41 +59,38 @@ export async function followMovedVideos(
   { database, events }: ServiceContext,
   isUnseen: SQL,
 ): Promise<void> {
-  const hasMovedUserData = await database.runTransaction(async (transaction) => {
-    const lostVideos = await selectLostVideos(transaction, isUnseen);
-    const orphans = (await selectOrphanedFileKeys(transaction)).map((contentKey) => ({
-      contentKey,
-      ...parseFileKey(contentKey),
-    }));
-    const missingVideos = [...lostVideos, ...orphans];
-    if (missingVideos.length === 0) return false;
+  const lostVideos = await selectLostVideos(database, isUnseen);
+  const orphans = (await selectOrphanedFileKeys(database)).map((contentKey) => ({
+    contentKey,
+    ...parseFileKey(contentKey),
+  }));
+  const missingVideos = [...lostVideos, ...orphans];
+  if (missingVideos.length === 0) return;
 
-    const sizes = missingVideos.map(({ size }) => size);
-    const candidates = await selectSuccessorCandidates(
-      transaction,
-      isUnseen,
-      sizes,
-      lostVideos.map(({ titleKey }) => titleKey),
-    );
-    const presentKeys = new Set(candidates.map(({ contentKey }) => contentKey));
-    const newKeysByOldKey = new Map<string, string>();
-    await forEachChunk(
-      missingVideos.filter(({ contentKey }) => !presentKeys.has(contentKey)),
-      10,
-      (videos) => {
-        for (const video of videos) {
-          const successor = findSuccessor(video, candidates);
-          if (successor) newKeysByOldKey.set(video.contentKey, successor.contentKey);
-        }
-      },
-    );
-    const movedFileIds = lostVideos
-      .filter(({ contentKey }) => newKeysByOldKey.has(contentKey))
-      .map(({ fileId }) => fileId);
-    await deleteMediaItems(transaction, movedFileIds);
-    return moveUserData(transaction, newKeysByOldKey);
+  const sizes = missingVideos.map(({ size }) => size);
+  const candidates = await selectSuccessorCandidates(
+    database,
+    isUnseen,
+    sizes,
+    lostVideos.map(({ titleKey }) => titleKey),
+  );
+  const newKeysByOldKey = new Map<string, string>();
+  for (const video of missingVideos) {
+    const newKey = findSuccessor(video, candidates)?.contentKey;
+    if (newKey !== undefined && newKey !== video.contentKey)
+      newKeysByOldKey.set(video.contentKey, newKey);
+    await yieldIfDue();
+  }
+  if (newKeysByOldKey.size === 0) return;
+
+  const movedFileIds = lostVideos
+    .filter(({ contentKey }) => newKeysByOldKey.has(contentKey))
+    .map(({ fileId }) => fileId);
+  await database.runTransaction(async (transaction) => {
+    await updatePrimaryVersions(transaction, await deleteMediaItems(transaction, movedFileIds));
+    await moveUserData(transaction, newKeysByOldKey);
   });
-  if (hasMovedUserData) emitUserDataMoved(events);
+  emitUserDataMoved(events);
 }
 
 /** Deletes the matching file entries with their items. Resolves to the number of deleted files. */

@@ -1,3 +1,6 @@
+// Never yield inside a transaction: Android stops timers in the background, so the database would
+// stay locked for a running download. On a phone, each statement returns to the event loop anyway.
+
 const MAX_TASK_DURATION_MS = 12;
 
 let lastYieldAt = 0;
@@ -17,14 +20,19 @@ export function scheduleWork<Result>(work: () => Result): Promise<Result> {
   return result;
 }
 
+export function* splitIntoChunks<Item>(items: Item[], chunkSize: number): Generator<Item[]> {
+  for (let index = 0; index < items.length; index += chunkSize)
+    yield items.slice(index, index + chunkSize);
+}
+
 /** Calls `handleChunk` for consecutive parts of `items`, and yields between them. */
 export async function forEachChunk<Item>(
   items: Item[],
   chunkSize: number,
   handleChunk: (chunk: Item[]) => void | Promise<void>,
 ): Promise<void> {
-  for (let index = 0; index < items.length; index += chunkSize) {
-    await handleChunk(items.slice(index, index + chunkSize));
+  for (const chunk of splitIntoChunks(items, chunkSize)) {
+    await handleChunk(chunk);
     await yieldIfDue();
   }
 }

@@ -56,6 +56,15 @@ describe('the position', () => {
     expect(await test.getPosition('Family/Party.mp4')).toBe(120);
   });
 
+  it('stays with both videos when a version turns out to be another video', async () => {
+    const test = await crawlFakeShare(['Film (2019).mkv', 'Film (2019).avi']);
+    await test.savePosition('Film (2019).mkv', 120);
+    test.share.move('Film (2019).mkv', 'Other (2001).mkv');
+    await test.crawl();
+    expect(await test.getPosition('Other (2001).mkv')).toBe(120);
+    expect(await test.getPosition('Film (2019).avi')).toBe(120);
+  });
+
   it('is not given to another video when its own is deleted', async () => {
     const file = { size: 100, modifiedAt: 1000 };
     const test = await crawlFakeShare({ 'a.mp4': file, 'b.mp4': file });

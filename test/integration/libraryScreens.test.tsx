@@ -46,10 +46,11 @@ describe('Browse', () => {
     await renderShare(['Episode 10.mkv', 'Episode 2.mkv', 'Zoo/a.jpg', '@eaDir/thumb.jpg']);
     await browseTo();
     await screen.findByText('4 items');
-    const rows = screen.getAllByRole('button', { name: /^Episode|, folder$/ });
-    expect(rows.map(({ props }) => props.accessibilityLabel)).toEqual([
-      '@eaDir, folder',
-      'Zoo, folder',
+    // The order of recycled rows in the element tree is not their order on screen.
+    const [list] = screen.UNSAFE_getAllByProps({ testID: 'entry-list' });
+    expect(list.props.data.map(({ name }) => name)).toEqual([
+      '@eaDir',
+      'Zoo',
       'Episode 2.mkv',
       'Episode 10.mkv',
     ]);

@@ -19,7 +19,7 @@ export function pullToRefresh(listTestId: 'tile-grid' | 'entry-list'): void {
 }
 
 export async function waitForButtonRemoval(name: string | RegExp): Promise<void> {
-  await waitFor(() => expect(screen.queryByRole('button', { name })).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('button', { name })).not.toBeOnTheScreen());
 }
 
 export async function expectRoute(name: string, params?: object): Promise<void> {

@@ -48,4 +48,30 @@ export const scenes: Scene[] = [
       await capture('offlineIndexed');
     },
   },
+  {
+    name: 'large',
+    async run(context) {
+      const { page, app, navigate, capture } = context;
+      const releasePages = await app.evaluateHandle(({ share, smb }) => {
+        // 7919 is prime, so the names are distinct and each page spans the whole order.
+        for (let index = 0; index < 5000; index += 1)
+          share.addFile(`Large/Scan ${(index * 7919) % 5000}.jpg`);
+        const { promise, resolve } = Promise.withResolvers<void>();
+        let pageCount = 0;
+        smb.onRequest = ({ path }) => (path === 'Large' && ++pageCount > 1 ? promise : undefined);
+        return resolve;
+      });
+      await navigate('Tabs', { screen: 'Browse' });
+      await pressButtons(context, /^Home NAS/, 'Media', 'Large, folder');
+      await page.getByText('500 items so far').waitFor();
+      await page
+        .getByTestId('entry-list')
+        .last()
+        .evaluate((list) => list.scrollBy(0, 3000));
+      await capture('firstPage');
+      await releasePages.evaluate((release) => release());
+      await page.getByText('5,000 items').waitFor();
+      await capture('merged');
+    },
+  },
 ];

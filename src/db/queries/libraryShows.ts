@@ -14,7 +14,8 @@ const hasDownload = sql`${shows.id} in (
 
 export const SHOW_CONDITION_BY_FILTER: Record<LibraryFilter, SQL | undefined> = {
   all: undefined,
-  unwatched: sql`exists (select 1 from ${mediaItems} where ${isEpisodeOfShow} and ${isUnwatched})`,
+  // SQLite would rewrite EXISTS as a join that visits every episode.
+  unwatched: sql`(select 1 from ${mediaItems} where ${isEpisodeOfShow} and ${isUnwatched} limit 1)`,
   downloaded: hasDownload,
 };
 

@@ -77,19 +77,21 @@ export async function selectLibraryVideo(
 }
 
 /** `condition` and `order` refer to `mediaItems` only: the joins then cover just the page. */
-export function selectVideoPage(
+export async function selectVideoPage(
   database: Queryable,
   condition: SQL | undefined,
   order: SQL[],
   { offset, limit }: PageRange,
 ): Promise<LibraryVideo[]> {
-  const pageIds = database
+  const rows = await database
     .select({ id: mediaItems.id })
     .from(mediaItems)
     .where(condition)
     .orderBy(...order)
     .limit(limit)
     .offset(offset);
+  if (rows.length === 0) return [];
+  const pageIds = rows.map(({ id }) => id);
   return selectLibraryVideos(database, inArray(mediaItems.id, pageIds), order);
 }
 

@@ -3,6 +3,7 @@ import type { PageRange } from '../../lib/library/types';
 import type { VideoType } from '../../lib/media/types';
 import type { SearchGroup, SearchMatch } from '../../lib/search/types';
 import { createTypoPatterns } from '../../lib/search/typos';
+import { createSortKey } from '../../lib/text/normalize';
 import type { Queryable } from '../database';
 import { fileEntries } from '../schema/fileEntries';
 import { mediaItems, shows } from '../schema/mediaItems';
@@ -16,7 +17,7 @@ import {
 } from './libraryVideos';
 import { remoteFileColumns } from './remoteFiles';
 
-const TYPO_CANDIDATE_LIMIT = 30;
+const TYPO_CANDIDATE_LIMIT = 20;
 
 /** `words` are normalised search text; a match contains each of them, in any order. */
 interface GroupQueries {
@@ -45,13 +46,10 @@ function containsWordsWithTypos(column: Column, words: string[]): SQL | undefine
   return and(...conditions);
 }
 
-/** Sorts first the texts that start with the query as whole words, then as a prefix. */
-function createPrefixOrder(column: Column, words: string[]): SQL[] {
-  const query = words.join(' ');
-  return [
-    desc(sql`instr(${column} || ' ', ${`${query} `}) = 1`),
-    desc(sql`instr(${column}, ${query}) = 1`),
-  ];
+/** Sorts first the title that equals the query, then the titles that start with it. */
+function createPrefixOrder(sortTitle: Column, words: string[]): SQL[] {
+  const sortKey = createSortKey(words.join(' '));
+  return [desc(eq(sortTitle, sortKey)), desc(sql`instr(${sortTitle}, ${sortKey}) = 1`)];
 }
 
 /** A video also matches by the file name of a version other than its primary one. */
@@ -74,7 +72,7 @@ function createVideoQueries(type: VideoType): GroupQueries {
       countVideos(database, createVideoMatchCondition(type, words)),
     selectMatches(database, words, range) {
       // Episodes and home videos can be numerous; in index order their scan ends with the page.
-      const prefixOrder = type === 'movie' ? createPrefixOrder(mediaItems.searchText, words) : [];
+      const prefixOrder = type === 'movie' ? createPrefixOrder(mediaItems.sortTitle, words) : [];
       const order = [...prefixOrder, ...VIDEO_ORDER_BY_SORT.title];
       return selectVideoPage(database, createVideoMatchCondition(type, words), order, range);
     },
@@ -84,7 +82,7 @@ function createVideoQueries(type: VideoType): GroupQueries {
 const showQueries: GroupQueries = {
   countMatches: (database, words) => countShows(database, containsWords(shows.searchText, words)),
   selectMatches(database, words, range) {
-    const order = [...createPrefixOrder(shows.searchText, words), ...SHOW_ORDER_BY_SORT.title];
+    const order = [...createPrefixOrder(shows.sortTitle, words), ...SHOW_ORDER_BY_SORT.title];
     return selectShowPage(database, containsWords(shows.searchText, words), order, range);
   },
 };

@@ -7,6 +7,7 @@ export function rankByTitle<Item>(
   words: string[],
   getTitle: (item: Item) => string,
 ): Item[] {
+  if (items.length < 2) return items;
   const titles = items.map((item) => normalizeSearchText(getTitle(item)));
   const fuse = new Fuse(titles, { threshold: 0.3, ignoreFieldNorm: true });
   const rankedIndexes = fuse.search(words.join(' ')).map(({ refIndex }) => refIndex);

@@ -26,7 +26,7 @@ it('shows the size and date of a file, and no action for one that cannot open', 
     'notes.txt': { size: 12_000, modifiedAt: new Date(2024, 2, 5, 12).getTime() },
   });
   expect(await screen.findByText('12 KB · 5 Mar 2024')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /notes/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /notes/ })).not.toBeOnTheScreen();
 });
 
 it('returns to an ancestor through the breadcrumb', async () => {

@@ -53,9 +53,12 @@ export function BrowseDirectoryScreen({
     else describeVideo(file, { onSuccess: videoSheet.openSheet });
   }
 
-  const error = errorCode !== null && (
+  // The request to a server that is known to be offline takes the whole timeout to fail.
+  const isKnownOffline = server?.status === 'offline' && state !== 'complete';
+  const displayedErrorCode = errorCode ?? (isKnownOffline ? 'unreachable' : null);
+  const error = displayedErrorCode !== null && (
     <ListingError
-      errorCode={errorCode}
+      errorCode={displayedErrorCode}
       serverId={server?.id}
       isCompact={entries.length > 0}
       isRetrying={refresh.isPending}

@@ -29,7 +29,7 @@ describe('the tabs', () => {
     await screen.findByRole('button', { name: 'Show, 1 episode' });
     await openTab('Home Videos');
     expect(await screen.findByRole('button', { name: /^Birthday, / })).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Alpha, 1990' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Alpha, 1990' })).not.toBeOnTheScreen();
   });
 
   it('sort by the chosen order', async () => {

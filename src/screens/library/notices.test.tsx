@@ -37,7 +37,7 @@ it('clears the offline notice when Retry finds the server', async () => {
   await screen.findByText('Home NAS is offline');
   test.server.isOnline = true;
   await pressButton('Retry');
-  await waitFor(() => expect(screen.queryByText('Home NAS is offline')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Home NAS is offline')).not.toBeOnTheScreen());
 });
 
 it('prompts for a new login when the password has changed', async () => {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { addCleanup } from '../../../test/support/cleanup';
 import { fillField, pressButton } from '../../../test/support/connectFlow';
 import { createCrawledLibrary } from '../../../test/support/crawledLibrary';
 import { expectRoute, openTab } from '../../../test/support/libraryFlow';
@@ -19,8 +20,6 @@ async function renderSearch(query) {
   return app;
 }
 
-afterEach(() => jest.useRealTimers());
-
 it('groups the results by kind', async () => {
   await renderSearch('harbour');
   await screen.findByText('Episodes');
@@ -31,7 +30,8 @@ it('groups the results by kind', async () => {
 it('searches only once the text has been unchanged for 250 ms', async () => {
   const app = await renderSearch('');
   const searchLibrary = jest.spyOn(app.services.search, 'searchLibrary');
-  jest.useFakeTimers();
+  jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
+  addCleanup(() => void jest.useRealTimers());
   for (const text of ['har', 'harbour']) {
     fireEvent.changeText(screen.getByLabelText(FIELD_LABEL), text);
     await act(() => jest.advanceTimersByTimeAsync(249));

@@ -46,6 +46,7 @@ describe('searchLibrary over movie titles', () => {
     ['treats a lone % as text', '%', ['100% Wolf']],
     ['does not treat _ as a wildcard', '_', []],
     ['matches a typographic apostrophe', 'ocean’s', ["Ocean's Eleven"]],
+    ['does not treat * or ? as a wildcard', 'z*?q', []],
     ['treats quotes as text', `' OR "1"="1`, []],
     ['matches nothing for blank text', '  ', []],
     ['ranks the exact title first', 'alien', ['Alien', 'Alien Resurrection', 'Aliens']],
@@ -109,6 +110,12 @@ describe('searchLibrary over a whole library', () => {
       ['homeVideos', 1],
       ['photos', 1],
     ]);
+  });
+
+  it('previews the exact title among more matches than the preview holds', async () => {
+    const otherFiles = Array.from({ length: 30 }, (_, index) => `Bits ${index} (2000).mkv`);
+    const test = await createCrawledLibrary([...otherFiles, 'It (2017).mkv']);
+    expect(getTitles(await test.services.search.searchLibrary('it'))[0]).toBe('It');
   });
 
   it('finds an episode by its show and number', async () => {

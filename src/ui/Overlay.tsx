@@ -65,11 +65,17 @@ export function Overlay({
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={styles.root}>
-        <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}>
-          <Pressable role="button" aria-label="Dismiss" style={styles.root} onPress={onClose} />
-        </Animated.View>
-        <KeyboardAvoidingView behavior="padding" style={styles.frame}>
-          <View style={[styles.frame, { justifyContent: alignment }]}>{children(progress)}</View>
+        <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]} />
+        <KeyboardAvoidingView behavior="padding" style={styles.root}>
+          <View style={[styles.root, { justifyContent: alignment }]}>
+            <Pressable
+              role="button"
+              aria-label="Dismiss"
+              style={StyleSheet.absoluteFill}
+              onPress={onClose}
+            />
+            {children(progress)}
+          </View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
     </Modal>
@@ -79,5 +85,4 @@ export function Overlay({
 const useStyles = createStylesHook((colors) => ({
   root: { flex: 1 },
   scrim: { backgroundColor: colors.scrim },
-  frame: { flex: 1, pointerEvents: 'box-none' },
 }));

@@ -83,8 +83,9 @@ export class HeadlessVlcEngine {
   readMediaInfo(): MediaInfo {
     const { vlc, player } = this;
     const [width, height]: [[number], [number]] = [[0], [0]];
-    if (vlc.countVideoOutputs(player) > 0) vlc.getVideoSize(player, 0, width, height);
+    vlc.getVideoSize(player, 0, width, height);
     return createVlcMediaInfo({
+      hasPicture: vlc.countVideoOutputs(player) > 0,
       videoSize: { width: width[0], height: height[0] },
       audioTracks: vlc.listAudioTracks(player),
       subtitleTracks: vlc.listSubtitleTracks(player),

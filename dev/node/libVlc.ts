@@ -20,7 +20,7 @@ function loadLibVlc() {
   const declare = (
     name: string,
     result: string,
-    ...parameters: (string | ReturnType<typeof koffi.pointer>)[]
+    ...parameters: (string | ReturnType<typeof koffi.pointer | typeof koffi.out>)[]
   ) => library.func(`libvlc_${name}`, result, parameters);
   const lockCallback = koffi.pointer(koffi.proto(POINTER, [POINTER, POINTER]));
   const displayCallback = koffi.pointer(koffi.proto('void', [POINTER, POINTER]));

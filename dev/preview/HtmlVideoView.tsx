@@ -45,6 +45,7 @@ export function HtmlVideoView(props: VideoEngineProps): React.JSX.Element {
     onEvent({
       type: 'mediaInfo',
       info: {
+        hasPicture: width > 0,
         videoSize: width > 0 ? { width, height } : null,
         audioTracks: [AUDIO_TRACK],
         subtitleTracks: [],

@@ -14,6 +14,7 @@ import { waitUntil } from './waitUntil';
 export const FAKE_DURATION_SEC = 1000;
 
 export const FAKE_MEDIA_INFO: MediaInfo = {
+  hasPicture: true,
   videoSize: { width: 1920, height: 1080 },
   audioTracks: [
     { id: 1, name: 'Track 1 - [English]' },

@@ -1,6 +1,7 @@
 import type { Page } from 'playwright-core';
 import type { Scene, SceneContext } from '../scene';
 
+const PINCH_STEP_COUNT = 10;
 const MOVIE_TITLE = 'Across the Red Sand';
 const EPISODE_TITLE = 'Paper Lanterns';
 const LONG_TITLE =
@@ -49,6 +50,28 @@ async function captureError(
   await context.capture(step);
 }
 
+/** Moves two fingers apart at the centre of the screen, to three times their distance. */
+async function pinchOut(page: Page): Promise<void> {
+  const { width, height } = getViewport(page);
+  const session = await page.context().newCDPSession(page);
+  const y = height * 0.35;
+  for (let step = 0; step <= PINCH_STEP_COUNT; step += 1) {
+    const distance = 40 + (80 * step) / PINCH_STEP_COUNT;
+    await session.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [-1, 1].map((side) => ({ x: width / 2 + side * distance, y })),
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+async function dragDown(page: Page): Promise<void> {
+  const { width, height } = getViewport(page);
+  await page.mouse.move(width / 2, height * 0.2);
+  await page.mouse.down();
+  await page.mouse.move(width / 2, height * 0.7, { steps: 8 });
+}
+
 export const scenes: Scene[] = [
   {
     name: 'movie',
@@ -94,15 +117,31 @@ export const scenes: Scene[] = [
       await page.getByRole('button', { name: 'Pause' }).waitFor({ state: 'detached' });
       const { width, height } = getViewport(page);
       await page.mouse.dblclick(width * 0.85, height / 2, { delay: 40 });
-      await page.getByText('10 sec').waitFor();
+      await page.waitForFunction(() => document.body.innerText.includes('10 sec'));
       await capture('controls-hidden');
 
-      await page.mouse.move(width / 2, height * 0.2);
-      await page.mouse.down();
-      await page.mouse.move(width / 2, height * 0.7, { steps: 8 });
+      await dragDown(page);
       await capture('swipe');
       await page.mouse.up();
       await page.locator('video').waitFor({ state: 'detached' });
+    },
+  },
+  {
+    name: 'zoom',
+    async run(context) {
+      const { page, capture } = context;
+      await openPausedPlayer(context, MOVIE_TITLE);
+      await pinchOut(page);
+      await page.waitForFunction(
+        () =>
+          (document.querySelector('video')?.getBoundingClientRect().width ?? 0) >
+          1.5 * window.innerWidth,
+      );
+      await capture('pinched');
+      await dragDown(page);
+      await page.mouse.up();
+      await capture('panned');
+      await page.getByRole('button', { name: 'Play', exact: true }).waitFor();
     },
   },
   {

@@ -6,7 +6,7 @@ const BUFFERING_DELAY_MS = 1250;
 /** Without a new position or a new byte for this long, the engine has hung. */
 export const STALL_TIMEOUT_MS = 15_000;
 /** Playback without a picture for this long means that no decoder accepted the video. */
-const PICTURE_TIMEOUT_MS = 4000;
+const PICTURE_TIMEOUT_MS = 6000;
 
 /** Counts monitor intervals, not clock time, so that a pause or a suspension is no stall. */
 export interface MonitorState {

@@ -14,7 +14,9 @@ export interface EmbeddedTrack {
 }
 
 export interface MediaInfo {
-  /** Null until a decoder has accepted the video track. */
+  /** Whether a decoder has accepted the video track. */
+  hasPicture: boolean;
+  /** As displayed. Null while it is unknown, which it can remain for MPEG streams on Android. */
   videoSize: { width: number; height: number } | null;
   audioTracks: EmbeddedTrack[];
   subtitleTracks: EmbeddedTrack[];

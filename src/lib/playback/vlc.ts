@@ -48,6 +48,7 @@ export function getVlcSubtitleTrackId(subtitle: SubtitleSelection | null): numbe
 export function createVlcMediaInfo(reported: MediaInfo): MediaInfo {
   const getActiveId = (id: number | null): number | null => (id === DISABLED_TRACK_ID ? null : id);
   return {
+    hasPicture: reported.hasPicture,
     videoSize: reported.videoSize?.width ? reported.videoSize : null,
     audioTracks: reported.audioTracks.filter(({ id }) => id !== DISABLED_TRACK_ID),
     subtitleTracks: reported.subtitleTracks.filter(({ id }) => id !== DISABLED_TRACK_ID),

@@ -128,12 +128,22 @@ describe('native events', () => {
     expect(onEvent).toHaveBeenCalledWith({
       type: 'mediaInfo',
       info: {
+        hasPicture: false,
         videoSize: null,
         audioTracks: [track],
         subtitleTracks: [],
         activeAudioTrackId: 1,
         activeSubtitleTrackId: null,
       },
+    });
+  });
+
+  it('reports the size of an upright phone video as it is displayed', () => {
+    const { emit, onEvent } = renderView();
+    emit('onVideoLoad', { videoSize: { width: 1920, height: 1080 }, orientation: 6 });
+    expect(onEvent.mock.calls[0][0].info).toMatchObject({
+      hasPicture: true,
+      videoSize: { width: 1080, height: 1920 },
     });
   });
 

@@ -11,7 +11,7 @@ import {
 import type { SeekRequest, VideoEngineProps } from '../video';
 
 // The library runs with patches/react-native-vlc-media-player+1.0.98.patch, which adds
-// `mediaOptions` and the error event on iOS, file URIs on Android, and the selected tracks.
+// `mediaOptions` and the error event on iOS, file URIs on Android, and more of `VideoInfo`.
 
 /** Both native views ignore a `seek` outside 0 to 1. */
 const NO_SEEK = -1;
@@ -19,6 +19,8 @@ const NO_SEEK = -1;
 const SEEK_ID_WEIGHT = 1e-12;
 /** Uses the default libVLC instance, which starts faster than one with its own options. */
 const DEFAULT_INIT_TYPE = 1;
+/** From this value on, `libvlc_video_orient_t` turns the picture by a quarter. */
+const FIRST_TRANSPOSED_ORIENTATION = 4;
 
 /** An unchanged prop is not sent, so each request gets a value of its own. */
 function getSeekProp(request: SeekRequest | null): number {
@@ -26,10 +28,13 @@ function getSeekProp(request: SeekRequest | null): number {
   return request.positionSec / request.durationSec + request.id * SEEK_ID_WEIGHT;
 }
 
-/** The native views omit the size and each track list while it is empty. */
+/** The native views omit the size until there is a picture, and each track list that is empty. */
 function parseVideoInfo(info: Partial<VideoInfo>): MediaInfo {
+  const { width = 0, height = 0 } = info.videoSize ?? {};
+  const isTransposed = (info.orientation ?? 0) >= FIRST_TRANSPOSED_ORIENTATION;
   return createVlcMediaInfo({
-    videoSize: info.videoSize ?? null,
+    hasPicture: info.videoSize !== undefined,
+    videoSize: isTransposed ? { width: height, height: width } : { width, height },
     audioTracks: info.audioTracks ?? [],
     subtitleTracks: info.textTracks ?? [],
     activeAudioTrackId: info.audioTrack ?? null,

@@ -32,9 +32,16 @@ export function MenuRow({ item }: { item: MenuItem }): ReactElement {
     >
       {icon && <Icon name={icon} size={ICON_SIZE} />}
       <View style={styles.labels}>
-        <Text weight={isSelected ? 'semibold' : 'medium'} numberOfLines={2}>
-          {label}
-        </Text>
+        <View style={styles.heading}>
+          <Text weight={isSelected ? 'semibold' : 'medium'} numberOfLines={2} style={styles.label}>
+            {label}
+          </Text>
+          {value !== undefined && (
+            <Text variant="detail" color="secondaryText">
+              {value}
+            </Text>
+          )}
+        </View>
         {detail ? (
           <Text variant="caption" color="secondaryText" numberOfLines={2}>
             {detail}
@@ -42,11 +49,6 @@ export function MenuRow({ item }: { item: MenuItem }): ReactElement {
         ) : null}
       </View>
       {isSelected && <Icon name="checkmark" size={ICON_SIZE} color="accent" />}
-      {value !== undefined && (
-        <Text variant="detail" color="secondaryText" style={styles.value}>
-          {value}
-        </Text>
-      )}
     </Touchable>
   );
 }
@@ -60,6 +62,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
-  labels: { flexGrow: 1, flexShrink: 1 },
-  value: { flexShrink: 1 },
+  labels: { flex: 1 },
+  label: { flexShrink: 1 },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
 });

@@ -2,7 +2,7 @@ import { useEffect, useRef, useState, type ReactElement, type ReactNode } from '
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
-import { getFillScale } from '../../lib/playback/fillScale';
+import { layOutPicture } from '../../lib/playback/pictureLayout';
 import { useEngineProps, usePlayerState } from '../../state/player';
 import { useAdapters } from '../../state/services';
 import { mediaColors } from '../../ui/tokens';
@@ -39,7 +39,7 @@ export function VideoSurface({ children }: { children: ReactNode }): ReactElemen
   const controlsStyle = useAnimatedStyle(() => ({
     opacity: Math.max(0, 1 - swipeOffset.get() / CONTROLS_FADE_DISTANCE),
   }));
-  const scale = fillsScreen && videoSize ? getFillScale(videoSize, { width, height }) : 1;
+  const { size, scale } = layOutPicture(videoSize, { width, height }, fillsScreen);
 
   return (
     <>
@@ -50,9 +50,12 @@ export function VideoSurface({ children }: { children: ReactNode }): ReactElemen
             style={[styles.picture, isLocked && overlayStyles.untouchable, pictureStyle]}
           >
             <ZoomView ref={zoomRef} onZoomChange={setIsZoomed}>
-              {/* Android's VLC view stops when view flattening moves it to another parent. */}
-              <View collapsable={false} style={{ width, height, transform: [{ scale }] }}>
-                <Engine />
+              {/* The outer size bounds the pan; the engine letterboxes the picture by itself. */}
+              <View collapsable={false} style={[overlayStyles.centered, size]}>
+                {/* Android's VLC view stops when view flattening moves it to another parent. */}
+                <View collapsable={false} style={{ width, height, transform: [{ scale }] }}>
+                  <Engine />
+                </View>
               </View>
             </ZoomView>
           </Animated.View>

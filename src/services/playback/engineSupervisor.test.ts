@@ -74,9 +74,9 @@ describe('decoding', () => {
 
   it('switches to software when the sound plays without a picture', async () => {
     const playback = (await createFakePlaybackFixture()).openPlayback();
-    const engine = await playback.startEngine({ ...FAKE_MEDIA_INFO, videoSize: null });
+    const engine = await playback.startEngine({ ...FAKE_MEDIA_INFO, hasPicture: false });
 
-    for (let positionSec = 0.5; positionSec < 5; positionSec += 0.25) {
+    for (let positionSec = 0.5; positionSec < 7; positionSec += 0.25) {
       engine.onEvent({ type: 'progress', positionSec, durationSec: 1000 });
       await jest.advanceTimersByTimeAsync(250);
     }

@@ -14,7 +14,7 @@ import { getProgressRatio } from '../../lib/playback/resume';
 import { getBufferedRatio } from '../../lib/playback/timeline';
 import type { StreamStatus } from '../../platform/smb';
 import type { VideoEngineEvent } from '../../platform/video';
-import type { MediaInput } from './mediaInput';
+import type { MediaInput, Sidecar } from './mediaInput';
 import type { PlayerPhase, PlayerStore } from './playerState';
 
 /** Playback this far past a reconnection proves it, and permits another. */
@@ -27,7 +27,7 @@ interface SupervisorOptions {
   signal: AbortSignal;
   openInput(): Promise<MediaInput>;
   /** Called before each new engine is mounted. */
-  onLoad(input: MediaInput): void;
+  onLoad(): void;
   /** Receives the events of the current engine only. */
   onEvent(event: VideoEngineEvent): void;
 }
@@ -87,7 +87,7 @@ export class EngineSupervisor {
       if (store.getState().engine?.source === source) onEvent(event);
     };
     this.monitor = createMonitorState(positionSec);
-    onLoad(this.input);
+    onLoad();
     store.setState({
       engine: { source, onEvent: forwardEvent },
       hasEngineStarted: false,
@@ -158,12 +158,16 @@ export class EngineSupervisor {
     }
     this.monitor = advanceMonitor(this.monitor, {
       positionSec,
-      hasPicture: state.videoSize !== null,
+      hasPicture: state.hasPicture,
       status,
     });
     const failure = detectFailure(this.monitor, status);
     if (failure !== null) return this.recover(failure);
     if (state.hasEngineStarted) store.setState({ phase: this.getRunningPhase(status) });
+  }
+
+  async listSidecars(): Promise<Sidecar[]> {
+    return (await this.input?.listSidecars()) ?? [];
   }
 
   async closeInput(): Promise<void> {

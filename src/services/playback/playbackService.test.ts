@@ -30,6 +30,18 @@ describe('prefetching', () => {
     expect(test.smb.countRequests('openStream')).toBe(1);
   });
 
+  it('postpones other prefetches until the player closes', async () => {
+    const test = await createFakePlaybackFixture();
+    const playback = await test.playTo(100);
+    test.services.playback.prefetchVideo(test.video);
+    await waitUntil(() => test.smb.countRequests('list'));
+    expect(test.smb.countRequests('openStream')).toBe(1);
+
+    await playback.close();
+
+    await waitUntil(() => test.smb.countRequests('openStream') === 2);
+  });
+
   it('replaces a prefetched stream that has failed', async () => {
     const test = await createFakePlaybackFixture();
     test.services.playback.prefetchVideo(test.video);
@@ -107,16 +119,14 @@ describe('setWatched', () => {
     const test = await createFakePlaybackFixture();
     const { contentKey } = test.video;
     const updatedAt = Date.now() + 3_600_000;
-    await test.services.database
-      .insert(playbackStates)
-      .values({
-        contentKey,
-        positionSec: 50,
-        durationSec: 100,
-        finished: false,
-        updatedAt,
-        isSynced: true,
-      });
+    await test.services.database.insert(playbackStates).values({
+      contentKey,
+      positionSec: 50,
+      durationSec: 100,
+      finished: false,
+      updatedAt,
+      isSynced: true,
+    });
 
     await test.services.playback.setWatched([contentKey], true);
 

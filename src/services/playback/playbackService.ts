@@ -23,12 +23,14 @@ export function createPlaybackService(context: PlaybackContext): PlaybackService
   const prefetcher = new StreamPrefetcher(context);
   const sessions = new Set<PlaybackSession>();
 
+  function setPlayerActive(isActive: boolean): void {
+    events.emit('playerActivityChanged', { isActive });
+    prefetcher.setPlayerActive(isActive);
+  }
+
   async function closeSession(session: PlaybackSession): Promise<void> {
     await session.close();
-    if (!sessions.delete(session) || sessions.size > 0) return;
-    events.emit('playerActivityChanged', { isActive: false });
-    prefetcher.releaseNextVideo();
-    prefetcher.restorePrefetches();
+    if (sessions.delete(session) && sessions.size === 0) setPlayerActive(false);
   }
 
   return {
@@ -38,7 +40,7 @@ export function createPlaybackService(context: PlaybackContext): PlaybackService
     openSession(store, startsOver = false) {
       const session = new PlaybackSession(context, prefetcher, store);
       sessions.add(session);
-      if (sessions.size === 1) events.emit('playerActivityChanged', { isActive: true });
+      if (sessions.size === 1) setPlayerActive(true);
       void session.start(startsOver);
       return session;
     },

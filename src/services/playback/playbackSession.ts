@@ -7,7 +7,7 @@ import { clampSeekPosition, isNearEnd } from '../../lib/playback/timeline';
 import type { PlaybackPosition } from '../../lib/playback/types';
 import type { VideoEngineEvent } from '../../platform/video';
 import { EngineSupervisor } from './engineSupervisor';
-import { openMediaInput, type MediaInput } from './mediaInput';
+import { openMediaInput } from './mediaInput';
 import type { PlaybackContext } from './playbackContext';
 import type { PlayerStore } from './playerState';
 import { PositionRecorder } from './positionRecorder';
@@ -26,7 +26,7 @@ export class PlaybackSession {
   private readonly cleanups: (() => void)[] = [];
   private pendingSeek: PendingSeek | null = null;
   private seekCount = 0;
-  private hasListedSidecars = false;
+
   private hasPrefetchedNext = false;
   private resumesOnForeground = false;
 
@@ -44,7 +44,7 @@ export class PlaybackSession {
       signal,
       usesHardwareDecoding: context.preferences.getPreferences().usesHardwareDecoding,
       openInput: () => openMediaInput(context, prefetcher, video, signal),
-      onLoad: (input) => this.handleLoad(input),
+      onLoad: () => this.handleLoad(),
       onEvent: (event) => this.handleEngineEvent(event),
     });
   }
@@ -136,19 +136,9 @@ export class PlaybackSession {
     await Promise.all([this.recorder.savePosition(), this.supervisor.closeInput()]);
   }
 
-  private handleLoad(input: MediaInput): void {
-    this.pendingSeek = {
-      targetSec: this.store.getState().positionSec,
-      originSec: 0,
-      staleReportCount: 0,
-    };
-    if (this.hasListedSidecars) return;
-    this.hasListedSidecars = true;
-    input.listSidecars().then(
-      (sidecars) => this.tracks.setSidecars(sidecars),
-      // The next load lists them again.
-      () => (this.hasListedSidecars = false),
-    );
+  private handleLoad(): void {
+    const targetSec = this.store.getState().positionSec;
+    this.pendingSeek = { targetSec, originSec: 0, staleReportCount: 0 };
   }
 
   private handleEngineEvent(event: VideoEngineEvent): void {
@@ -156,7 +146,8 @@ export class PlaybackSession {
       case 'progress':
         return this.handleProgress(event);
       case 'mediaInfo':
-        if (event.info.videoSize) this.store.setState({ videoSize: event.info.videoSize });
+        if (event.info.hasPicture)
+          this.store.setState({ hasPicture: true, videoSize: event.info.videoSize });
         return this.tracks.setMediaInfo(event.info);
       case 'interrupted':
         return this.setPaused(true);
@@ -180,6 +171,8 @@ export class PlaybackSession {
       ...(durationSec > 0 && { durationSec }),
       ...(!hasEngineStarted && { hasEngineStarted: true, phase: 'playing' }),
     });
+    // Not earlier, because the listing would compete with the first frame.
+    if (!hasEngineStarted) this.tracks.loadSidecars(() => this.supervisor.listSidecars());
     this.recorder.recordPosition({ positionSec, durationSec });
     const restartSec = getLoopRestartSec(loop, positionSec);
     if (restartSec !== null) this.seekTo(restartSec);
@@ -191,7 +184,7 @@ export class PlaybackSession {
     const { loop, durationSec } = state;
     if (state.phase === 'ended') return;
     if (!state.hasEngineStarted || !isNearEnd(state)) {
-      return void this.supervisor.recover(state.videoSize ? 'incomplete' : 'cannotDecode');
+      return void this.supervisor.recover(state.hasPicture ? 'incomplete' : 'cannotDecode');
     }
     if (loop !== null && loop.endSec !== null) {
       // An engine that has ended no longer seeks.

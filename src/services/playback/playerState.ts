@@ -22,6 +22,8 @@ export interface PlayerState extends PlaybackPosition, VideoEngineControls {
   bufferedRatio: number;
   isDownloaded: boolean;
   loop: AbLoop | null;
+  /** Whether any engine of this session has shown a picture. */
+  hasPicture: boolean;
   videoSize: MediaInfo['videoSize'];
   audioOptions: TrackOption[];
   audioKey: string | null;
@@ -57,6 +59,7 @@ export function createPlayerState(video: Video): PlayerState {
     bufferedRatio: 0,
     isDownloaded: false,
     loop: null,
+    hasPicture: false,
     videoSize: null,
     audioOptions: [],
     audioKey: null,

@@ -21,6 +21,7 @@ function getActiveKey(trackId: number | null | undefined): string | null {
 export class TrackSelector {
   private info: MediaInfo | null = null;
   private sidecars: Sidecar[] = [];
+  private hasListedSidecars = false;
   private hasUserChosenAudio = false;
   private hasUserChosenSubtitle = false;
   /** VLC lists an attached sidecar as one more track, so later track lists are ignored. */
@@ -40,9 +41,17 @@ export class TrackSelector {
     this.updateOptions();
   }
 
-  setSidecars(sidecars: Sidecar[]): void {
-    this.sidecars = sidecars;
-    this.updateOptions();
+  /** Lists them once. After a failure the next call tries again. */
+  loadSidecars(listSidecars: () => Promise<Sidecar[]>): void {
+    if (this.hasListedSidecars) return;
+    this.hasListedSidecars = true;
+    listSidecars().then(
+      (sidecars) => {
+        this.sidecars = sidecars;
+        this.updateOptions();
+      },
+      () => (this.hasListedSidecars = false),
+    );
   }
 
   selectAudio(option: TrackOption): void {

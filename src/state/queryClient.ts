@@ -38,12 +38,26 @@ export function invalidateOnEvents(queryClient: QueryClient, events: EventBus): 
   const timers = new Map<EventName, ReturnType<typeof setTimeout>>();
   const pendingEvents = new Set<EventName>();
 
-  async function invalidateQueries(eventName: EventName): Promise<void> {
+  // A fetch that began before an event may return old rows. It is repeated when it ends, because
+  // cancelling it on each event would keep a slow query from ever finishing during a crawl.
+  const outdatedFetches = new WeakSet<Query>();
+  const unsubscribeFromCache = queryClient.getQueryCache().subscribe(({ query }) => {
+    if (query.state.fetchStatus === 'idle' && outdatedFetches.delete(query)) {
+      queueMicrotask(
+        () => void queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true }),
+      );
+    }
+  });
+
+  function invalidateQueries(eventName: EventName): void {
     const predicate = (query: Query): boolean =>
       query.meta?.invalidatedBy.includes(eventName) ?? false;
-    // An invalidation alone would not restart a first fetch that began before the event.
-    await queryClient.cancelQueries({ predicate });
-    await queryClient.invalidateQueries({ predicate });
+    for (const query of queryClient
+      .getQueryCache()
+      .findAll({ predicate, fetchStatus: 'fetching' })) {
+      outdatedFetches.add(query);
+    }
+    void queryClient.invalidateQueries({ predicate, fetchStatus: 'idle' });
   }
 
   function handleEvent(eventName: EventName): void {
@@ -56,12 +70,13 @@ export function invalidateOnEvents(queryClient: QueryClient, events: EventBus): 
       if (pendingEvents.delete(eventName)) handleEvent(eventName);
     };
     timers.set(eventName, setTimeout(endInterval, INVALIDATION_INTERVAL_MS));
-    void invalidateQueries(eventName);
+    invalidateQueries(eventName);
   }
 
   events.on('*', handleEvent);
   return () => {
     events.off('*', handleEvent);
+    unsubscribeFromCache();
     timers.forEach((timer) => clearTimeout(timer));
   };
 }

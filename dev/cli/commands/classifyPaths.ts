@@ -1,4 +1,5 @@
 import { createInterface } from 'node:readline';
+import { stripVTControlCharacters } from 'node:util';
 import { classifyPath } from '../../../src/lib/classification/classifyPath';
 import { MAX_PATH_LENGTH } from '../../../src/lib/crawl/scope';
 import { getVideoYear } from '../../../src/lib/crawl/videoFields';
@@ -36,7 +37,9 @@ export const runCommand: Command = async () => {
   let lineNumber = 0;
   for await (const rawLine of createInterface({ input: process.stdin, crlfDelay: Infinity })) {
     lineNumber += 1;
-    const line = rawLine.replace(/^\ufeff/, '');
+    const line = stripVTControlCharacters(rawLine)
+      .replace(/^\ufeff/, '')
+      .trimEnd();
     const path = parsePath(line, lineNumber);
     if (path === '') continue;
     const kind = getFileKind(path);

@@ -20,28 +20,32 @@ export const SEASON_AND_EPISODE_PATTERNS = [
   // S01E02, S01 E02, S01.EP02, S01xE02, S2018E14
   pattern`\bs(\d{1,4})[\s.:x-]{0,3}e(?:p[\s.(]{0,2}|[\s.])?(\d{1,5})(?!\d)`,
   // TitleS01E02, S01x02, T01E02
-  pattern`(?:s|\bt)(\d\d|\d{4})[xe](\d{2,3})(?!\d)`,
+  pattern`(?:s|\bt)(\d\d|\d{4})(?:xe?|e)(\d{2,3})(?!\d)`,
   // 2 сезон 5 серия, 2. Sezon 7. Bölüm
   pattern`\b(\d{1,2})[\s.]*(?:сезон|sezon)[\s.,]*(\d{1,3})[\s.]*${EPISODE_WORD}`,
   // Season 5 Episode 6, Staffel 2 - Folge 3, S2 Episode 3
-  pattern`\b(?:${SEASON_WORD}|se?)${SEPARATOR}*(\d{1,4})[\s.,:([\])-]*(?:${EPISODE_WORD}|e)${SEPARATOR}*(\d{1,4})(?!\d)`,
+  pattern`(?<![\da-z])(?:${SEASON_WORD}|se?)[\s.№-]*(\d{1,4})[\s.,:([\])-]*(?:${EPISODE_WORD}|e)[\s.№-]*(\d{1,4})(?!\d)`,
 ];
 
 /** 3x07 and 2018x14, but not 1920x1080 or the `5.1x264` of a release name. */
 export const CROSS_PATTERNS = [
-  pattern`(?<![\da-z])(\d{1,2}|${YEAR})(?:[x×х]e?(?!26[45])|\s[x×]\s(?=\d\d\b))(\d{1,3})(?![\dp])`,
+  pattern`(?<![\da-z]|\b[257]\.(?=[01]x\d\b))(\d{1,2}|${YEAR})(?:[x×х]e?(?!26[45])|\s[x×]\s(?=\d\d\b))(\d{1,3})(?![\dp])`,
 ];
 
 /** Markers that a movie or a home video can also have, in descending order of certainty. */
 export const LABELLED_NUMBER_PATTERNS = [
   // Cap.102
   pattern`\bcap[\s.]?(\d{1,2})(\d\d)(?!\d)`,
+  // Episode 1.22, Title - 6.01 - Name, [5.01], 01E06
+  pattern`(?:\bepisode\s|\s-\s(?=[\d.]+\s-\s)|\[(?=[\d.]+\])|\s(?=\d\de\d\d\b))(\d{1,2})[.e](\d\d)\b\]?`,
+  // Title 2of6
+  pattern`\b()(\d{1,2})of\d{1,2}[\s.-]+(?=[a-z]+[\s.])`,
   // Episode 11, Folge 03, Ep.5
   pattern`(?<![a-z])()${EPISODE_WORD}${SEPARATOR}*#?(\d{1,4})(?!\d)`,
   // 2nd Season - 03
   pattern`\b(\d)(?:st|nd|rd|th)[\s.]season${SEPARATOR}+(\d{1,3})${NUMBER_END}`,
   // S2 - 03, Season 2 [03], S02.03, Series 2 Part 3
-  pattern`\b(?:s|${SEASON_WORD}[\s.]?)(\d{1,2})\)?(?:\s+-\s*|-(?=\d\d)|[\s.]\[?)(?:part[\s.])?${NOT_A_YEAR}(\d{1,4})${NUMBER_END}`,
+  pattern`\b(?:s|${SEASON_WORD}[\s.]?)(\d{1,2})\)?(?:\s+-\s*|-(?=\d\d)|[\s.]\[?)(?:part[\s.](?:\d\s+-\s+)?)?${NOT_A_YEAR}(\d{1,4})${NUMBER_END}`,
   // E1024
   pattern`(?<![^\s.-])()e(\d{2,4}|\d$)(?:v\d)?(?![\da-df-z])`,
   // 第5話, 5화

@@ -70,8 +70,10 @@ export function findSingleEpisodeDirectory({
 export function findLabelledNumber(file: VideoFile): EpisodeMarker | null {
   const marker = findEpisodeMarker(file.name.text, LABELLED_NUMBER_PATTERNS);
   if (!marker || isInShow(file)) return marker;
-  // "Star Voyage Episode 4 (1977)" is a movie.
-  const isTitle = YEAR_PATTERN.test(marker.suffix) && /episode[\s.]\d\b/i.test(file.name.text);
+  // "Star Voyage Episode 4 (1977)" is a movie, and "Film.1995.1of2" is a part of one.
+  const isTitle = YEAR_PATTERN.test(marker.suffix)
+    ? /episode[\s.]\d\b/i.test(file.name.text)
+    : /\d{4}\W+\dof\d/i.test(file.name.text);
   return isTitle || !canBeLooseEpisode(file) ? null : marker;
 }
 
@@ -156,6 +158,8 @@ export function findAbsoluteNumber(file: VideoFile): EpisodeMarker | null {
     marker = dashedMarker ?? (isExport ? null : findEpisodeMarker(text, PADDED_NUMBER_PATTERNS));
   else if (file.isRipContainer && /-\s\d\d/.test(text)) marker = dashedMarker;
   else if (/\s-\s\d{3}\s-\s/.test(text)) marker = dashedMarker;
+  if (!marker && file.isRipContainer && file.directory.movie === null && /^0\d+\s-\s/.test(text))
+    marker = findBareNumber(file);
 
   if (!marker || (YEAR_PATTERN.test(marker.suffix) && !acceptsYear)) return null;
   // Without a show to be the first episode of, "300" and "12 Angry Men" are titles.

@@ -1,5 +1,5 @@
 import { fragment, pattern, YEAR } from './patterns';
-import { findTagIndex } from './releaseTags';
+import { findTagIndex, hasEditionOrLanguageTag } from './releaseTags';
 
 /** A file or directory name without its extension and its prefixes. */
 export interface Name {
@@ -12,7 +12,7 @@ export interface Name {
   isFansub: boolean;
 }
 
-const DOMAIN = fragment`(?:www\.[\w-]+(?:\.[a-z]{2,6}){1,2} | [\w-]+\.(?:com|org|net))`;
+const DOMAIN = fragment`(?:www[\s.][\w-]+(?:[\s.][a-z]{2,6}){1,2} | [\w-]+\.(?:com|org|net))`;
 const WEBSITE_PREFIX_PATTERN = pattern`^(?: [[({]\s*${DOMAIN}\s*[\])}][\s.-]* | ${DOMAIN}\s+-+\s+ )`;
 const GROUP_PREFIX_PATTERN = pattern`^(?:\[(?!${YEAR}\]|s?\d\d?[ex]\d)[^\]]*\][\s.★-]*)+`;
 const BRACKETED_FIELD_PATTERN = /\[([^\]]*)\]/g;
@@ -43,13 +43,22 @@ function normalizePunctuation(text: string): string {
     );
 }
 
+function isTitleField(field: string): boolean {
+  return (
+    !/^\d{4}$/.test(field) &&
+    findTagIndex(field) === field.length &&
+    !hasEditionOrLanguageTag(field)
+  );
+}
+
 /** Rewrites `[Group][Title][05][720p]` as `Title - 05 [720p]`. */
 function unwrapBracketedFields(prefix: string): string {
   const fields = Array.from(prefix.matchAll(BRACKETED_FIELD_PATTERN), (match) => match[1] ?? '');
   const numberIndex = fields.findIndex(
     (field, index) => index > 0 && /^\d{1,3}(?:v\d|[\s(]?end\)?|-\d+)?$/i.test(field),
   );
-  const titleIndex = numberIndex > 0 ? numberIndex - 1 : Math.min(1, fields.length - 1);
+  const endIndex = numberIndex > 0 ? numberIndex : 2;
+  const titleIndex = Math.max(0, fields.slice(0, endIndex).map(isTitleField).lastIndexOf(true));
   const tags = fields.slice(Math.max(numberIndex, titleIndex) + 1).map((field) => `[${field}]`);
   return `${fields[titleIndex]}${numberIndex > 0 ? ` - ${fields[numberIndex]}` : ''} ${tags.join('')}`;
 }

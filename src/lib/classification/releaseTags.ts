@@ -10,7 +10,7 @@ const SOURCE_TAG = fragment`
 
 /** Tags that an export of a home video can carry too. */
 const FORMAT_TAG = fragment`
-  (?:bd|hd)?(?:240|360|480|540|576|720|1080|1440|2160|4320)[pi](?:\d\d)? | \d{3,4}[x×]\d{3,4} |
+  (?:bd|hd|tc|webrip)?(?:240|360|480|540|576|720|1080|1440|2160|4320)[pi](?:\d\d)? | \d{3,4}[x×]\d{3,4} |
   h[\s.]?26[45] | hevc | avc | av1 | vc-?1 | mpeg-?2 | (?:8|10)-?bits? | hi10p? | hdr(?:10)? | uhd |
   (?:aac|e?ac-?3|dts|flac|truehd)(?:\d|x\d)? | ddp?\+?[\s.]?[257][\s.][01] | mp3 | ntsc |
   vostfr | truefrench | subfrench | dual[\s.-]audio | multi-?subs?

@@ -48,7 +48,7 @@ export const scenes: Scene[] = [
         .first()
         .click();
       await capture('longTitle');
-      await page.getByRole('button', { name: 'Back' }).click();
+      await page.getByRole('button', { name: 'Back', exact: true }).click();
       await page.getByRole('tab', { name: 'TV' }).click();
       await page.getByRole('button', { name: /^夜明け/ }).click();
       await capture('cjk');

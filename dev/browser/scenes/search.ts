@@ -23,7 +23,7 @@ export const scenes: Scene[] = [
       await capture('groups');
       await page.getByRole('button', { name: 'See all Episodes' }).click();
       await capture('seeAll');
-      await page.getByRole('button', { name: 'Back' }).click();
+      await page.getByRole('button', { name: 'Back', exact: true }).click();
       await page.getByRole('button', { name: 'Clear search' }).click();
       await capture('recent');
     },

@@ -15,6 +15,15 @@ it.each([
   expect(listVideoFacts({ video, width, height })).toEqual([expected, 'MKV', '1.4 GB']);
 });
 
+it.each([
+  ['Film.2160p.BluRay.mkv', '4K'],
+  ['Film - 1080i.mkv', '1080p'],
+  ['Film [576p].mkv', 'SD'],
+])('takes the resolution of the unprobed file %s from its name', (path, expected) => {
+  const version = { video: { ...video, file: { ...video.file, path } }, width: null, height: null };
+  expect(listVideoFacts(version)[0]).toBe(expected);
+});
+
 it('omits a resolution that is not known', () => {
   expect(listVideoFacts({ video, width: null, height: null })).toEqual(['MKV', '1.4 GB']);
 });

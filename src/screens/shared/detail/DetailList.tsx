@@ -34,7 +34,7 @@ function Hero({ subject }: { subject: ArtworkSubject }): ReactElement {
     <View style={styles.hero}>
       <Still subject={subject} width={width} height={height} radius={0} />
       <LinearGradient
-        colors={[`${background}B3`, `${background}00`]}
+        colors={[`${background}CC`, `${background}80`, `${background}00`]}
         style={[styles.topFade, { height: top * 1.8 }]}
       />
       <LinearGradient

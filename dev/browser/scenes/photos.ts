@@ -1,5 +1,6 @@
 import type { DemoNetwork } from '../../preview/demoNetwork';
 import type { Scene, SceneContext } from '../scene';
+import { openTouchScreen, type Point } from '../touchScreen';
 
 const ALBUM = 'Photos/2025/Mountain lakes';
 
@@ -52,6 +53,11 @@ async function openTimeline({ page, app }: SceneContext): Promise<void> {
   await page.getByRole('tab', { name: 'Photos' }).click();
 }
 
+/** Thumbnails are rendered on demand, which can outlast the wait for a settled screen. */
+async function waitForThumbnail({ page }: SceneContext, name: RegExp): Promise<void> {
+  await page.getByRole('button', { name }).last().locator('img').waitFor();
+}
+
 async function scrollTimeline({ page }: SceneContext, offset: number): Promise<void> {
   await page.getByTestId('photo-timeline').evaluate((list, top) => (list.scrollTop = top), offset);
 }
@@ -68,16 +74,19 @@ async function openViewer(
   await navigate('PhotoViewer', { file, scope });
 }
 
-/** Holds the button down at the end. The offsets are relative to the centre of the screen. */
-async function dragFromCentre(
+/** Waits until the page of the photo `name` is zoomed to `scale`. */
+async function waitForZoomScale(
   { page }: SceneContext,
-  offsetX: number,
-  offsetY: number,
+  name: string,
+  scale: number,
 ): Promise<void> {
-  const { width, height } = page.viewportSize() ?? { width: 0, height: 0 };
-  await page.mouse.move(width / 2 - offsetX / 2, height / 2);
-  await page.mouse.down();
-  await page.mouse.move(width / 2 + offsetX / 2, height / 2 + offsetY, { steps: 12 });
+  const element = await page.getByTestId(`photo-page ${name}`).elementHandle();
+  await page.waitForFunction(
+    ({ element, scale }) =>
+      element instanceof HTMLElement &&
+      Math.abs(element.getBoundingClientRect().width / element.offsetWidth - scale) < 0.01,
+    { element, scale },
+  );
 }
 
 async function takeServerOffline({ app }: SceneContext): Promise<void> {
@@ -93,8 +102,10 @@ export const scenes: Scene[] = [
     beforeLaunch: addSpecialFiles,
     async run(context) {
       await openTimeline(context);
+      await waitForThumbnail(context, /^IMG_4640/);
       await context.capture('top');
       await scrollTimeline(context, 700);
+      await waitForThumbnail(context, /^IMG_4250/);
       await context.capture('scrolled');
     },
   },
@@ -102,8 +113,7 @@ export const scenes: Scene[] = [
     name: 'scrubber',
     beforeLaunch: addYearsOfPhotos,
     async run(context) {
-      const { page, app, capture } = context;
-
+      const { page, capture } = context;
       await openTimeline(context);
       await page.getByRole('heading', { name: 'September 2025' }).waitFor();
       await scrollTimeline(context, 900);
@@ -118,6 +128,9 @@ export const scenes: Scene[] = [
     beforeLaunch: ({ share }) => share.remove('Photos'),
     async run(context) {
       await openTimeline(context);
+      await context.page
+        .getByRole('progressbar', { name: 'Loading photos' })
+        .waitFor({ state: 'detached' });
       await context.capture('empty');
     },
   },
@@ -128,22 +141,50 @@ export const scenes: Scene[] = [
       const { page, capture } = context;
       await openTimeline(context);
       await page.getByRole('button', { name: /^IMG_4906/ }).click();
+      await waitForThumbnail(context, /^IMG_4903.jpg$/);
       await capture('raw');
       await page.getByRole('button', { name: 'Info' }).click();
       await capture('info');
       await page.keyboard.press('Escape');
       await page.getByText('Aperture').waitFor({ state: 'detached' });
-      await dragFromCentre(context, -(page.viewportSize()?.width ?? 0) * 0.7, 0);
-      await page.mouse.up();
+      await page.getByRole('button', { name: 'IMG_4905.jpg', exact: true }).click();
       await page.getByRole('button', { name: 'Play Live Photo' }).waitFor();
       await capture('live');
-      await dragFromCentre(context, 0, 100);
+    },
+  },
+  {
+    name: 'gestures',
+    async run(context) {
+      const { page, capture } = context;
+      const touch = await openTouchScreen(page);
+      const { width, height } = page.viewportSize() ?? { width: 0, height: 0 };
+      const getPoint = (offsetX: number, offsetY = 0): Point => ({
+        x: width / 2 + offsetX,
+        y: height / 2 + offsetY,
+      });
+      await openTimeline(context);
+      await page.getByRole('button', { name: /^IMG_4907/ }).click();
+      await waitForThumbnail(context, /^IMG_4906.jpg$/);
+
+      await touch.dragFingers([getPoint(70), getPoint(-70)]);
+      await touch.liftFingers();
+      await page.locator('[aria-valuetext="IMG_4906.jpg"]').waitFor();
+      await touch.doubleTap(getPoint(0, -80));
+      await waitForZoomScale(context, 'IMG_4906.jpg', 2.5);
+      await capture('double-tap');
+
+      await touch.dragFingers([getPoint(-8), getPoint(-150)], [getPoint(8), getPoint(150)]);
+      await touch.liftFingers();
+      await waitForZoomScale(context, 'IMG_4906.jpg', 8);
+      await capture('pinch');
+      await touch.doubleTap(getPoint(0));
+      await waitForZoomScale(context, 'IMG_4906.jpg', 1);
+      await capture('reset');
+
+      await touch.dragFingers([getPoint(0), getPoint(0, 150)]);
       await capture('closing');
-      await page.mouse.move(200, (page.viewportSize()?.height ?? 0) / 2, { steps: 4 });
-      await page.mouse.up();
-      await page.waitForTimeout(500);
-      await page.mouse.dblclick(150, 250, { delay: 30 });
-      await capture('zoomed');
+      await touch.liftFingers();
+      await page.getByTestId('filmstrip').waitFor({ state: 'detached' });
     },
   },
   {
@@ -170,12 +211,10 @@ export const scenes: Scene[] = [
       await page.getByRole('button', { name: 'Close' }).click();
       await app.evaluate(({ smb }) => (smb.onRequest = () => undefined));
       await openTimeline(context);
-      await page
-        .getByRole('button', { name: /^IMG_4903/ })
-        .locator('img')
-        .waitFor();
+      await waitForThumbnail(context, /^IMG_4903/);
       await takeServerOffline(context);
       await openViewer(context, 'IMG_4903.jpg');
+      await page.getByText('The full photo is on').waitFor();
       await capture('thumbnail');
       await app.evaluate(({ services }) => services.thumbnails.clearCache());
       await capture('uncached');

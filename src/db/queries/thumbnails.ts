@@ -2,18 +2,8 @@ import { eq, inArray, ne, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../database';
 import { thumbnails, type Thumbnail } from '../schema/thumbnails';
 
-/** Marks the thumbnail as used and resolves to it. */
-export function touchThumbnail(
-  database: Queryable,
-  key: string,
-  lastUsedAt: number,
-): Promise<Thumbnail | undefined> {
-  return database
-    .update(thumbnails)
-    .set({ lastUsedAt })
-    .where(eq(thumbnails.key, key))
-    .returning()
-    .get();
+export function selectThumbnail(database: Queryable, key: string): Promise<Thumbnail | undefined> {
+  return database.select().from(thumbnails).where(eq(thumbnails.key, key)).get();
 }
 
 /** Resolves to the ID of the row for `key`, which is created or reset to `rendering`. */
@@ -32,12 +22,12 @@ export async function reserveThumbnail(
   return id;
 }
 
-export async function updateThumbnail(
+export async function updateThumbnails(
   database: Queryable,
-  id: number,
+  ids: number[],
   changes: Partial<Thumbnail>,
 ): Promise<void> {
-  await database.update(thumbnails).set(changes).where(eq(thumbnails.id, id));
+  await database.update(thumbnails).set(changes).where(inArray(thumbnails.id, ids));
 }
 
 export async function sumThumbnailBytes(database: Queryable): Promise<number> {

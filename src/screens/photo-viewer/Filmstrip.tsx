@@ -39,9 +39,11 @@ const FilmstripCell = memo(function FilmstripCell({
 }: CellProps): ReactElement {
   const sizeStyle = useAnimatedStyle(() => {
     const timing = { duration: durationsMs.fast };
+    const padding = isCurrent ? CURRENT_CELL_PADDING : CELL_PADDING;
     return {
       width: withTiming(isCurrent ? CURRENT_CELL_WIDTH : CELL_WIDTH, timing),
-      paddingHorizontal: withTiming(isCurrent ? CURRENT_CELL_PADDING : CELL_PADDING, timing),
+      paddingLeft: withTiming(padding, timing),
+      paddingRight: withTiming(padding, timing),
     };
   });
   return (

@@ -19,6 +19,7 @@ interface PagerProps {
   displayedFile: RemoteFile;
   onIndexChange(index: number): void;
   onTap(): void;
+  onZoomBegin(): void;
   /** A worklet. */
   onVerticalPull(pull: VerticalPullOptions): void;
 }
@@ -29,6 +30,7 @@ export function Pager({
   displayedFile,
   onIndexChange,
   onTap,
+  onZoomBegin,
   onVerticalPull,
 }: PagerProps): ReactElement {
   const { width, height } = useWindowDimensions();
@@ -59,6 +61,14 @@ export function Pager({
       onIndexChange(newIndex);
     },
     [onIndexChange],
+  );
+
+  const handleZoomBegin = useCallback(
+    (pageIndex: number) => {
+      setZoomedIndex(pageIndex);
+      onZoomBegin();
+    },
+    [onZoomBegin],
   );
 
   const renderPage = useCallback(
@@ -103,7 +113,7 @@ export function Pager({
         onIndexChange={handleIndexChange}
         onPanStart={handlePanStart}
         onTap={onTap}
-        onZoomBegin={setZoomedIndex}
+        onZoomBegin={handleZoomBegin}
         onVerticalPull={onVerticalPull}
         {...zoomLimits}
       />

@@ -52,6 +52,7 @@ export function PhotoViewerScreen({
   const [isChromeVisible, setIsChromeVisible] = useState(true);
   const [isInfoOpen, setIsInfoOpen] = useState(false);
   const toggleChrome = useCallback(() => setIsChromeVisible((isVisible) => !isVisible), []);
+  const hideChrome = useCallback(() => setIsChromeVisible(false), []);
   const closeViewer = useCallback(() => navigation.goBack(), [navigation]);
   const { handleVerticalPull, backdropStyle, pagerStyle, chromeStyle } =
     useSwipeToClose(closeViewer);
@@ -68,10 +69,14 @@ export function PhotoViewerScreen({
           displayedFile={displayedFile}
           onIndexChange={selectIndex}
           onTap={toggleChrome}
+          onZoomBegin={hideChrome}
           onVerticalPull={handleVerticalPull}
         />
       </Animated.View>
-      <Animated.View style={[StyleSheet.absoluteFill, styles.overlay, chromeStyle]}>
+      <Animated.View
+        pointerEvents="box-none"
+        style={[StyleSheet.absoluteFill, styles.overlay, chromeStyle]}
+      >
         {isVideo ? <PlayButton file={file} /> : <EmptyPageStatus file={displayedFile} />}
         <ViewerChrome
           isVisible={isChromeVisible}
@@ -107,5 +112,5 @@ export function PhotoViewerScreen({
 const styles = StyleSheet.create({
   root: { flex: 1 },
   backdrop: { backgroundColor: mediaColors.background },
-  overlay: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
+  overlay: { alignItems: 'center', justifyContent: 'center' },
 });

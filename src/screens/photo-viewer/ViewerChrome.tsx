@@ -5,7 +5,8 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { durationsMs, GUTTER, mediaColors, spacing } from '../../ui/tokens';
 
-const SCRIM_COLORS = [mediaColors.badge, 'rgba(0,0,0,0.45)', 'rgba(0,0,0,0)'] as const;
+const SCRIM_COLORS = ['rgba(0,0,0,0.75)', mediaColors.badge, 'rgba(0,0,0,0)'] as const;
+const SCRIM_LOCATIONS = [0, 0.6, 1] as const;
 const SCRIM_HEIGHT = 110;
 
 interface ViewerChromeProps {
@@ -30,14 +31,17 @@ export function ViewerChrome({
   return (
     <Animated.View
       aria-hidden={!isVisible}
-      style={[StyleSheet.absoluteFill, isVisible ? styles.passThrough : styles.inert, fadeStyle]}
+      pointerEvents={isVisible ? 'box-none' : 'none'}
+      style={[StyleSheet.absoluteFill, fadeStyle]}
     >
       <LinearGradient
         colors={SCRIM_COLORS}
+        locations={SCRIM_LOCATIONS}
         style={[styles.scrim, { top: 0, height: insets.top + SCRIM_HEIGHT }]}
       />
       <LinearGradient
         colors={SCRIM_COLORS}
+        locations={SCRIM_LOCATIONS}
         start={{ x: 0, y: 1 }}
         end={{ x: 0, y: 0 }}
         style={[styles.scrim, { bottom: 0, height: insets.bottom + SCRIM_HEIGHT }]}
@@ -50,8 +54,6 @@ export function ViewerChrome({
 }
 
 const styles = StyleSheet.create({
-  passThrough: { pointerEvents: 'box-none' },
-  inert: { pointerEvents: 'none' },
   scrim: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
   header: { flex: 1, pointerEvents: 'box-none' },
   notice: { marginBottom: spacing.md, pointerEvents: 'box-none' },

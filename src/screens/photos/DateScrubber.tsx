@@ -96,7 +96,7 @@ export function DateScrubber({
             </Text>
           </View>
         ))}
-      <Animated.View style={[styles.handleRow, handleStyle]}>
+      <Animated.View pointerEvents="box-none" style={[styles.handleRow, handleStyle]}>
         <View aria-hidden style={[styles.label, styles.month, isDragging && styles.draggedMonth]}>
           <Text
             variant={isDragging ? 'label' : 'detail'}
@@ -143,7 +143,7 @@ const useStyles = createStylesHook((colors) => {
       alignItems: 'flex-end',
       pointerEvents: 'box-none',
     },
-    handleRow: { flexDirection: 'row', alignItems: 'center', pointerEvents: 'box-none' },
+    handleRow: { flexDirection: 'row', alignItems: 'center' },
     target: { width: TOUCH_TARGET_SIZE, height: HANDLE_HEIGHT, alignItems: 'flex-end' },
     handle: {
       ...floatingSurface,

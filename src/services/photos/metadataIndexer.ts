@@ -9,8 +9,8 @@ import { readPhotoMetadata, type PhotoMetadata } from '../../lib/photos/photoFil
 import type { ServiceContext } from '../context';
 import { createRemoteSource } from './remoteSource';
 
-const BATCH_SIZE = 96;
-const READ_CONCURRENCY = 8;
+const BATCH_SIZE = 192;
+const READ_CONCURRENCY = 16;
 /** Each event makes the timeline load its whole order again. */
 const MIN_EVENT_INTERVAL_MS = 3000;
 /** These say nothing about the file, which stays pending. */

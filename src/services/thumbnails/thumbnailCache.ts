@@ -6,9 +6,9 @@ import {
   deleteThumbnails,
   reserveThumbnail,
   selectLeastRecentlyUsed,
+  selectThumbnail,
   sumThumbnailBytes,
-  touchThumbnail,
-  updateThumbnail,
+  updateThumbnails,
 } from '../../db/queries/thumbnails';
 import type { ImageSize } from '../../platform/imaging';
 import type { FileStore, LocalPath } from '../../platform/storage';
@@ -28,6 +28,8 @@ const FILES_PER_DIRECTORY = 1000;
 /** Eviction frees a tenth of the cache, so that it does not run after every write. */
 const EVICTION_TARGET_RATIO = 0.9;
 const EVICTION_BATCH_SIZE = 200;
+/** Uses are saved together, so that showing a cached image does not cost a write. */
+const USE_BATCH_SIZE = 50;
 
 function getImageFile(id: number): LocalPath {
   return {
@@ -41,6 +43,7 @@ export class ThumbnailCache {
   private readonly evictionMutex = new Mutex();
   /** Never less than the stored total; infinite until the first write counts it. */
   private estimatedByteCount = Infinity;
+  private readonly usedIds = new Set<number>();
   private lastUsedAt = 0;
 
   constructor(
@@ -51,13 +54,15 @@ export class ThumbnailCache {
 
   /** Resolves to null for a remembered decode failure, and to undefined for a cache miss. */
   async findImage(key: string): Promise<CachedImage | null | undefined> {
-    const row = await touchThumbnail(this.database, key, this.getUseTime());
+    const row = await selectThumbnail(this.database, key);
     if (row?.state === 'undecodable') return null;
     if (row?.state !== 'ready') return undefined;
     const { id, width, height, durationSec } = row;
     const file = getImageFile(id);
     // The system may delete any file in the cache directory.
     if ((await this.files.getFileSize(file)) === null) return undefined;
+    this.usedIds.add(id);
+    if (this.usedIds.size >= USE_BATCH_SIZE) await this.saveUses();
     return { file, uri: this.files.getUri(file), width, height, durationSec };
   }
 
@@ -74,12 +79,12 @@ export class ThumbnailCache {
     });
     if (!image) {
       await this.files.remove(file);
-      await updateThumbnail(this.database, id, { state: 'undecodable' });
+      await updateThumbnails(this.database, [id], { state: 'undecodable' });
       return null;
     }
     const { width, height, durationSec = null } = image;
     const byteCount = (await this.files.getFileSize(file)) ?? 0;
-    await updateThumbnail(this.database, id, {
+    await updateThumbnails(this.database, [id], {
       state: 'ready',
       byteCount,
       width,
@@ -108,6 +113,12 @@ export class ThumbnailCache {
     return this.lastUsedAt;
   }
 
+  private async saveUses(): Promise<void> {
+    const ids = [...this.usedIds];
+    this.usedIds.clear();
+    await updateThumbnails(this.database, ids, { lastUsedAt: this.getUseTime() });
+  }
+
   private async removeImages(ids: number[]): Promise<void> {
     for (const id of ids) await this.files.remove(getImageFile(id));
     await deleteThumbnails(this.database, ids);
@@ -119,6 +130,7 @@ export class ThumbnailCache {
     this.estimatedByteCount = await sumThumbnailBytes(this.database);
     if (this.estimatedByteCount <= this.maxByteCount) return;
 
+    await this.saveUses();
     const targetByteCount = this.maxByteCount * EVICTION_TARGET_RATIO;
     while (this.estimatedByteCount > targetByteCount) {
       const evictedIds: number[] = [];

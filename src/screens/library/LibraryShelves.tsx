@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LibraryItem, LibrarySection, LibraryVideo } from '../../lib/library/types';
-import { useNextUp, useRecentlyAdded } from '../../state/library';
 import { spacing } from '../../ui/tokens';
 import { ItemTile, PlayCard } from '../shared/items/ItemTile';
 import { SectionHeading, Shelf } from '../shared/items/Shelf';
@@ -31,13 +30,13 @@ export function PlayShelf({
   );
 }
 
-export function NextUpShelf(): ReactElement {
-  return <PlayShelf title="Next Up" items={useNextUp().data} />;
-}
-
-export function RecentlyAddedShelf({ section }: { section: LibrarySection }): ReactElement | null {
-  const { data: items } = useRecentlyAdded(section);
-  if (!items) return null;
+export function RecentlyAddedShelf({
+  section,
+  items,
+}: {
+  section: LibrarySection;
+  items: LibraryItem[];
+}): ReactElement {
   return (
     <View style={styles.shelf}>
       <SectionHeading title="Recently Added" />

@@ -1,14 +1,20 @@
 import type { ReactElement } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import type { LibraryFilter, LibrarySection } from '../../lib/library/types';
-import { useItemCount, useLibraryItems } from '../../state/library';
+import {
+  useContinueWatching,
+  useItemCount,
+  useLibraryItems,
+  useNextUp,
+  useRecentlyAdded,
+} from '../../state/library';
 import { usePreference } from '../../state/preferences';
 import { useColors } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 import { TileGrid } from '../shared/items/TileGrid';
 import { GridHeading } from './GridHeading';
 import { FilterEmptyState, LibraryEmptyState } from './LibraryEmptyState';
-import { NextUpShelf, RecentlyAddedShelf, renderItemTile } from './LibraryShelves';
+import { PlayShelf, RecentlyAddedShelf, renderItemTile } from './LibraryShelves';
 import { SECTION_APPEARANCE } from './sections';
 
 /** In a smaller section, Recently Added would only repeat the grid. */
@@ -37,18 +43,24 @@ export function SectionGrid({
   const list = useLibraryItems(view);
   const { data: itemCount } = useItemCount(view);
   const { data: unfilteredCount } = useItemCount({ section, filter: 'all' });
+  const { data: recentItems, isPending: isRecentPending } = useRecentlyAdded(section);
+  const { data: nextEpisodes, isPending: isNextUpPending } = useNextUp();
+  const isContinueWatchingPending = useContinueWatching().isPending;
+  // The tiles wait for the rows above them, so that they do not move once they are shown.
+  const isHeaderPending =
+    isContinueWatchingPending || isRecentPending || (section === 'shows' && isNextUpPending);
   const isSectionEmpty = unfilteredCount === 0;
   return (
     <TileGrid
-      list={list}
+      list={isHeaderPending ? { ...list, items: undefined } : list}
       shape={SECTION_APPEARANCE[section].shape}
       renderTile={renderItemTile}
       header={
         <View style={styles.header}>
           {header}
-          {section === 'shows' && <NextUpShelf />}
-          {(unfilteredCount ?? 0) >= MIN_COUNT_FOR_RECENTLY_ADDED && (
-            <RecentlyAddedShelf section={section} />
+          {section === 'shows' && <PlayShelf title="Next Up" items={nextEpisodes} />}
+          {recentItems && recentItems.length >= MIN_COUNT_FOR_RECENTLY_ADDED && (
+            <RecentlyAddedShelf section={section} items={recentItems} />
           )}
           {!isSectionEmpty && (
             <GridHeading view={view} itemCount={itemCount} onFilterChange={onFilterChange} />

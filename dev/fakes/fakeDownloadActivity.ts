@@ -4,7 +4,7 @@ import type {
   DownloadActivityEvent,
 } from '../../src/platform/downloadActivity';
 
-export interface FakeDownloadActivity extends DownloadActivity {
+interface FakeDownloadActivity extends DownloadActivity {
   /** What the lock screen would show; null when there is no activity. */
   getContent(): DownloadActivityContent | null;
   emitEvent(event: DownloadActivityEvent): void;

@@ -16,6 +16,9 @@ import { waitUntil } from '../support/waitUntil';
 const FILM_PATH = 'Movies/Film (2019).mkv';
 const FILE_SIZE = 40 * MEGABYTE;
 
+// Each test launches three processes.
+jest.setTimeout(120_000);
+
 async function crawlFilm(content: Uint8Array | string = 'film') {
   const samba = await startSamba();
   const sourcePath = samba.writeFile(FILM_PATH, content);

@@ -80,28 +80,28 @@ export function DownloadsScreen(): ReactElement {
 
   return (
     <Screen>
-      <ScreenHeader title="Downloads">
-        {downloads.length > 0 && (
-          <DownloadsMenu
-            downloads={downloads}
-            watchedKeys={watchedKeys}
-            onRemove={removal.openSheet}
+      <View style={styles.column}>
+        <ScreenHeader title="Downloads">
+          {downloads.length > 0 && (
+            <DownloadsMenu
+              downloads={downloads}
+              watchedKeys={watchedKeys}
+              onRemove={removal.openSheet}
+            />
+          )}
+        </ScreenHeader>
+        {downloads.length === 0 ? (
+          <EmptyState
+            icon="download-outline"
+            title="No downloads"
+            message="Download a movie or a whole season to watch it anywhere, even with the server off."
+            action={{
+              label: 'Open Library',
+              onPress: () => navigation.navigate('Tabs', { screen: 'Library' }),
+            }}
+            style={{ paddingBottom: bottom }}
           />
-        )}
-      </ScreenHeader>
-      {downloads.length === 0 ? (
-        <EmptyState
-          icon="download-outline"
-          title="No downloads"
-          message="Download a movie or a whole season to watch it anywhere, even with the server off."
-          action={{
-            label: 'Open Library',
-            onPress: () => navigation.navigate('Tabs', { screen: 'Library' }),
-          }}
-          style={{ paddingBottom: bottom }}
-        />
-      ) : (
-        <View style={styles.column}>
+        ) : (
           <FlashList
             data={items}
             renderItem={renderItem}
@@ -111,8 +111,8 @@ export function DownloadsScreen(): ReactElement {
             maintainVisibleContentPosition={SCROLL_ANCHORING}
             contentContainerStyle={{ paddingBottom: bottom }}
           />
-        </View>
-      )}
+        )}
+      </View>
       {sheet}
       <RemovalDialog {...removal.overlayProps} downloads={removal.subject ?? []} />
     </Screen>

@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { copyIndexedDurations } from '../../db/queries/downloads';
+import { selectVideo } from '../../db/queries/videos';
 import { getDownloadDirectory } from '../../lib/downloads/localPaths';
 import { SmbError } from '../../lib/errors/smbError';
 import type { Video } from '../../lib/media/types';
@@ -11,7 +12,6 @@ import { QueueRunner } from './queueRunner';
 import { reconcileDownloads } from './reconcile';
 import { RecordStore } from './recordStore';
 import { SnapshotPublisher } from './snapshotPublisher';
-import { findMovedSource } from './sourceFile';
 
 export type DownloadContext = ServiceContext & { artwork: ArtworkService };
 
@@ -113,12 +113,12 @@ export class DownloadManager {
     await this.refreshVideos();
   }
 
-  /** Retries each download whose source was missing and has since been indexed elsewhere. */
-  async retryMovedSources(): Promise<void> {
+  /** Retries each download whose source was missing and is indexed now, at its old path or a new one. */
+  async retryMissingSources(): Promise<void> {
     await this.refreshVideos();
-    for (const record of this.store.listRecords()) {
-      if (record.error !== 'notFound' || !(await findMovedSource(this.context, record))) continue;
-      await this.resumeDownloads([record.id]);
+    for (const { id, contentKey, error } of this.store.listRecords()) {
+      if (error === 'notFound' && (await selectVideo(this.context.database, contentKey))?.file)
+        await this.resumeDownloads([id]);
     }
   }
 

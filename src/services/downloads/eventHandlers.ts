@@ -42,7 +42,7 @@ export function subscribeToEvents(
     ['serversChanged', createHandler(() => manager.refreshServers())],
     ['indexChanged', createHandler(() => manager.refreshVideos())],
     ['videoInfoChanged', createHandler(() => manager.saveDurations())],
-    ['crawlFinished', createHandler(() => manager.retryMovedSources())],
+    ['crawlFinished', createHandler(() => manager.retryMissingSources())],
     ['serverRecovered', pinMissingArtwork],
     ['downloadsChanged', pinMissingArtwork],
   ] as const;

@@ -81,6 +81,14 @@ describe('a source that moves', () => {
     });
   });
 
+  it('continues once it is back at its old path', async () => {
+    const test = await moveHalfDownloadedSource();
+    test.share.move('Movies/Film (2019).mkv', 'Film (2019).mkv');
+    await test.services.crawl.crawlShare(test.shareId);
+    await waitForStatus(test, 'done');
+    expect(test.downloader.transfers[1].offset).toBe(2 * MEGABYTE);
+  });
+
   it('starts from 0 when a different encode has replaced it', async () => {
     const test = await moveHalfDownloadedSource();
     test.share.remove('Movies/Film (2019).mkv');

@@ -15,7 +15,7 @@ import { copySubtitles } from './subtitles';
 /** A file that changes during this many attempts in a row is still being written. */
 const MAX_ATTEMPT_COUNT = 3;
 
-export interface TransferOptions {
+interface TransferOptions {
   downloadId: number;
   signal: AbortSignal;
   /** Called once with `bytesDone` equal to `resumedFromBytes`, then for every flushed step. */

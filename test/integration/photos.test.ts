@@ -87,10 +87,10 @@ describe('read-photo', () => {
   it('prints the fields of a photo', async () => {
     const samba = await startSamba();
     samba.writeFile('Été/a b.cr3', await RAW_BUILDERS.cr3());
-    const { orientation: _orientation, ...expectedFields } = FIXTURE_METADATA;
+
     expect(await runCli(['read-photo', samba.getUrl('Été/a b.cr3')])).toMatchObject({
       exitCode: 0,
-      lines: [{ ...expectedFields, ...FULL_SIZE }],
+      lines: [{ ...FIXTURE_METADATA, ...FULL_SIZE }],
     });
   });
 

@@ -5,30 +5,6 @@ export const runCommand: Command = (args) =>
     const fileInfo = await servers.runAtPath(file, (location) =>
       adapters.smb.getFileInfo(location),
     );
-    const {
-      takenAt,
-      width,
-      height,
-      cameraMake,
-      cameraModel,
-      lens,
-      aperture,
-      shutter,
-      iso,
-      lat,
-      lon,
-    } = await photos.getMetadata({ ...file, ...fileInfo });
-    printJson({
-      takenAt,
-      width,
-      height,
-      cameraMake,
-      cameraModel,
-      lens,
-      aperture,
-      shutter,
-      iso,
-      lat,
-      lon,
-    });
+    const metadata = await photos.getMetadata({ ...file, ...fileInfo });
+    printJson(metadata);
   });

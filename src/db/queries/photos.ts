@@ -1,4 +1,14 @@
-import { and, desc, eq, inArray, isNotNull, ne, notInArray, sql } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  getTableColumns,
+  inArray,
+  isNotNull,
+  ne,
+  notInArray,
+  sql,
+} from 'drizzle-orm';
 import type { RemoteFile, SharePath } from '../../lib/media/types';
 import type { PhotoMetadata } from '../../lib/photos/photoFile';
 import { MAX_PHOTO_TIME, toSortTime } from '../../lib/photos/photoTime';
@@ -22,6 +32,13 @@ export interface TimelinePhoto {
   sortTime: number;
   hasRaw: boolean;
   hasLiveClip: boolean;
+}
+
+interface IndexedPhoto extends Pick<
+  typeof photos.$inferSelect,
+  'id' | 'rawName' | 'liveClipName' | 'metadataState'
+> {
+  metadata: PhotoMetadata;
 }
 
 export interface PendingPhoto {
@@ -79,17 +96,26 @@ export async function selectTimelinePhotos(
   return photoIds.map((id) => photosById.get(id) ?? null);
 }
 
-export async function selectPhoto(
+export function selectPhoto(
   database: Queryable,
   file: SharePath,
-): Promise<typeof photos.$inferSelect | undefined> {
-  const row = await database
-    .select({ photo: photos })
+): Promise<IndexedPhoto | undefined> {
+  const {
+    id,
+    rawName,
+    liveClipName,
+    metadataState,
+    fileId: _fileId,
+    sortTime: _sortTime,
+    searchText: _searchText,
+    ...metadata
+  } = getTableColumns(photos);
+  return database
+    .select({ id, rawName, liveClipName, metadataState, metadata })
     .from(fileEntries)
     .innerJoin(photos, eq(photos.fileId, fileEntries.id))
     .where(matchFileEntry(file))
     .get();
-  return row?.photo;
 }
 
 /** Newest first, from shares that are online and not being crawled. */

@@ -11,6 +11,9 @@ import { usePhotoImage } from '../../state/photos';
 import { durationsMs } from '../../ui/tokens';
 import { VideoFrame } from './VideoFrame';
 
+/** A decoder that downscales can fall a few pixels short of the requested size. */
+const MIN_DOWNSCALED_SIZE = RENDITION_SIZES.screen * 0.98;
+
 interface ViewerPageProps {
   file: RemoteFile;
   viewport: ImageSize;
@@ -24,7 +27,7 @@ function PhotoPage({ file, viewport, isCurrent, isZoomed }: ViewerPageProps): Re
   const thumbnail = usePhotoImage(file, 'thumbnail').image;
   const screenImage = usePhotoImage(file, 'screen', isCurrent).image;
   const hasMoreDetail =
-    !!screenImage && Math.max(screenImage.width, screenImage.height) >= RENDITION_SIZES.screen;
+    !!screenImage && Math.max(screenImage.width, screenImage.height) >= MIN_DOWNSCALED_SIZE;
   const zoomImage = usePhotoImage(file, 'zoom', isZoomed && hasMoreDetail).image;
   const { width, height } = screenImage ?? thumbnail ?? viewport;
   const layers = [thumbnail, screenImage, isZoomed ? zoomImage : null].filter((image) => !!image);

@@ -187,6 +187,14 @@ describe('metadata', () => {
     expect(await hasFixtureDate(photos)).toBe(true);
   });
 
+  it('has only null fields for a damaged file', async () => {
+    const { photos, getRemoteFile } = await createTest(['damaged.jpg']);
+    await photos.readPendingMetadata();
+    expect(new Set(Object.values(await photos.getMetadata(getRemoteFile('damaged.jpg'))))).toEqual(
+      new Set([null]),
+    );
+  });
+
   it('is read on request from a file that is not indexed', async () => {
     const { services, getRemoteFile } = await createTestServices({
       files: { 'a.jpg': { content: await buildJpeg() } },

@@ -91,7 +91,7 @@ export function createPhotoService(
 
     async getMetadata(file, signal) {
       const photo = await selectPhoto(database, file);
-      if (photo?.metadataState === 'read') return photo;
+      if (photo?.metadataState === 'read') return photo.metadata;
       const metadata = await readPhotoMetadata(createRemoteSource(context, file, { signal }));
       if (photo) {
         await updatePhotoMetadata(database, photo.id, metadata);

@@ -23,6 +23,9 @@ import { isInShow, type VideoFile } from './videoFile';
 
 const YEAR_PATTERN = pattern`\b${YEAR}\b`;
 
+/** `Film.1995.1of2`. */
+const MOVIE_PART_PATTERN = pattern`${YEAR}\W+\d\s?of\s?\d\b`;
+
 const AFTER_TITLE_PATTERNS = [...DASHED_NUMBER_PATTERNS, ...BARE_NUMBER_PATTERNS];
 const NUMBER_FIRST_PATTERNS = [
   ...LEADING_SEASON_PATTERNS,
@@ -40,8 +43,11 @@ function getTextBeforeTags({ name }: VideoFile): string {
 }
 
 /** Outside a show's directory, a bare number or a date can belong to a movie or a home video. */
-function canBeLooseEpisode({ library, directory }: VideoFile): boolean {
-  return library === 'tv' || (library === null && !directory.isPersonal);
+function canBeLooseEpisode({ name, library, directory }: VideoFile): boolean {
+  return (
+    library === 'tv' ||
+    (library === null && !directory.isPersonal && !MOVIE_PART_PATTERN.test(name.text))
+  );
 }
 
 export function findSeasonAndEpisode({ name }: VideoFile): EpisodeMarker | null {
@@ -70,10 +76,8 @@ export function findSingleEpisodeDirectory({
 export function findLabelledNumber(file: VideoFile): EpisodeMarker | null {
   const marker = findEpisodeMarker(file.name.text, LABELLED_NUMBER_PATTERNS);
   if (!marker || isInShow(file)) return marker;
-  // "Star Voyage Episode 4 (1977)" is a movie, and "Film.1995.1of2" is a part of one.
-  const isTitle = YEAR_PATTERN.test(marker.suffix)
-    ? /episode[\s.]\d\b/i.test(file.name.text)
-    : /\d{4}\W+\dof\d/i.test(file.name.text);
+  // "Star Voyage Episode 4 (1977)" is a movie.
+  const isTitle = YEAR_PATTERN.test(marker.suffix) && /episode[\s.]\d\b/i.test(file.name.text);
   return isTitle || !canBeLooseEpisode(file) ? null : marker;
 }
 

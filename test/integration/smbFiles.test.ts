@@ -127,19 +127,34 @@ describe('downloads', () => {
     expect(isSameBytes(fs.readFileSync(request.finalPath), content)).toBe(true);
   });
 
-  it('rejects with sourceChanged when the file is replaced during the transfer', async () => {
-    writeRandomFile(samba, 'Replaced.mkv', 8 * MEBIBYTE);
-    const proxy = await startDelayProxy(samba.port, { roundTripMs: 1, bytesPerSecond: 2_000_000 });
-    const { downloader, createTransferRequest } = await connectCore(samba, { port: proxy.port });
-    const request = await createTransferRequest('Replaced.mkv');
-    const onProgress = jest.fn().mockImplementationOnce(() => {
-      fs.renameSync(samba.writeFile('Replacement.mkv'), samba.getPath('Replaced.mkv'));
-      void proxy.configure({ roundTripMs: 1 });
-    });
+  const replaceFile = (filePath: string) =>
+    fs.renameSync(samba.writeFile('Replacement.mkv'), filePath);
+  const editFile = (filePath: string) => fs.writeFileSync(filePath, 'edited', { flag: 'r+' });
 
-    await expect(downloader.transferFile({ ...request, onProgress })).rejects.toMatchObject({
-      code: 'sourceChanged',
-    });
-    expect(fs.existsSync(request.finalPath)).toBe(false);
-  });
+  it.each([
+    ['replaced', 8, replaceFile],
+    ['edited in place', 8, editFile],
+    ['edited in place', 40, editFile],
+  ])(
+    'rejects with sourceChanged when a file is %s during its %d MiB transfer',
+    async (change, mebibytes, changeFile) => {
+      const name = `${change} ${mebibytes}.mkv`;
+      writeRandomFile(samba, name, mebibytes * MEBIBYTE);
+      const proxy = await startDelayProxy(samba.port, {
+        roundTripMs: 1,
+        bytesPerSecond: 2_000_000,
+      });
+      const { downloader, createTransferRequest } = await connectCore(samba, { port: proxy.port });
+      const request = await createTransferRequest(name);
+      const onProgress = jest.fn().mockImplementationOnce(() => {
+        changeFile(samba.getPath(name));
+        void proxy.configure({ roundTripMs: 1 });
+      });
+
+      await expect(downloader.transferFile({ ...request, onProgress })).rejects.toMatchObject({
+        code: 'sourceChanged',
+      });
+      expect(fs.existsSync(request.finalPath)).toBe(false);
+    },
+  );
 });

@@ -113,11 +113,11 @@ describe('read-ahead', () => {
   it('prefetches the head and the tail, and nothing else', async () => {
     const stream = await openFilm();
     await waitUntil(
-      async () => (await core.smb.getStreamStatus(stream.id)).fetchedByteCount >= 3 * MEBIBYTE,
+      async () => (await core.smb.getStreamStatus(stream.id)).fetchedByteCount >= 9 * MEBIBYTE,
     );
 
     expect((await core.smb.getStreamStatus(stream.id)).bufferedRanges).toEqual([
-      { offset: 0, length: 2 * MEBIBYTE },
+      { offset: 0, length: 8 * MEBIBYTE },
       { offset: FILM_SIZE - MEBIBYTE, length: MEBIBYTE },
     ]);
   });
@@ -193,7 +193,7 @@ describe('interruptions', () => {
     const { smb, getLocation } = await connectCore(server);
     const stream = await smb.openStream(getLocation('Film.mkv'), { purpose: 'playback' });
     const getStatus = () => smb.getStreamStatus(stream.id);
-    await waitUntil(async () => (await getStatus()).fetchedByteCount >= 3 * MEBIBYTE);
+    await waitUntil(async () => (await getStatus()).fetchedByteCount >= 9 * MEBIBYTE);
     await server.kill();
     const uncachedRead = fetchRange(stream.url, `${40 * MEBIBYTE}-${40 * MEBIBYTE + 99}`).catch(
       () => null,

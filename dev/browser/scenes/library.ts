@@ -18,6 +18,7 @@ export const scenes: Scene[] = [
     name: 'tabs',
     hasProgress: true,
     async run({ page, capture }) {
+      await page.getByText('Recently Added').waitFor();
       await capture('movies');
       await scrollBy(page, 600);
       await capture('grid');

@@ -64,14 +64,6 @@ export function createLibraryService({ database }: ServiceContext): LibraryServi
   const listContinueWatching = (): Promise<LibraryVideo[]> =>
     selectVideosInProgress(database, CONTINUE_WATCHING_LIMIT);
 
-  async function findEpisodeToPlay(showKey: string): Promise<LibraryVideo | null> {
-    return (
-      (await selectVideosInProgress(database, 1, createEpisodeCondition(showKey)))[0] ??
-      (await selectNextEpisode(database, showKey)) ??
-      selectFirstEpisode(database, showKey)
-    );
-  }
-
   return {
     listContinueWatching,
     getVideo: (contentKey) => selectVideo(database, contentKey),
@@ -106,22 +98,30 @@ export function createLibraryService({ database }: ServiceContext): LibraryServi
     },
 
     async getVideoDetail(contentKey) {
-      const [primary, ...others] = await selectVersions(database, contentKey);
+      const [[primary, ...others], item] = await Promise.all([
+        selectVersions(database, contentKey),
+        selectLibraryVideo(database, contentKey),
+      ]);
       if (!primary) return null;
       return {
         versions: [primary, ...others],
-        progress: (await selectLibraryVideo(database, contentKey))?.progress ?? null,
+        progress: item?.progress ?? null,
         parts: await selectParts(database, primary.video),
       };
     },
 
     async getShowDetail(showKey) {
-      const show = await selectShow(database, showKey);
-      const nextEpisode = await findEpisodeToPlay(showKey);
-      return (
-        show &&
-        nextEpisode && { show, nextEpisode, seasons: await selectSeasons(database, showKey) }
-      );
+      // Queued together, the statements wait only once for a crawl's transaction.
+      const [show, seasons, [episodeInProgress], followingEpisode, firstEpisode] =
+        await Promise.all([
+          selectShow(database, showKey),
+          selectSeasons(database, showKey),
+          selectVideosInProgress(database, 1, createEpisodeCondition(showKey)),
+          selectNextEpisode(database, showKey),
+          selectFirstEpisode(database, showKey),
+        ]);
+      const nextEpisode = episodeInProgress ?? followingEpisode ?? firstEpisode;
+      return show && nextEpisode && { show, seasons, nextEpisode };
     },
 
     async getAdjacentVideos(video) {

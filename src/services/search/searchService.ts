@@ -54,20 +54,21 @@ export function createSearchService({ database }: ServiceContext): SearchService
     return rankByTitle(matches, words, getMatchTitle);
   }
 
+  async function searchGroup(words: string[], group: SearchGroup): Promise<SearchGroupResult> {
+    const matches = await listRankedMatches(words, group, PREVIEW_RANGE);
+    const isComplete = matches.length < PREVIEW_RANGE.limit;
+    const totalCount = isComplete
+      ? matches.length
+      : await QUERIES_BY_GROUP[group].countMatches(database, words);
+    return { group, totalCount, matches };
+  }
+
   async function searchGroups(
     words: string[],
     groups: readonly SearchGroup[],
   ): Promise<SearchGroupResult[]> {
-    const results: SearchGroupResult[] = [];
-    for (const group of groups) {
-      const matches = await listRankedMatches(words, group, PREVIEW_RANGE);
-      const isComplete = matches.length < PREVIEW_RANGE.limit;
-      const totalCount = isComplete
-        ? matches.length
-        : await QUERIES_BY_GROUP[group].countMatches(database, words);
-      if (totalCount > 0) results.push({ group, totalCount, matches });
-    }
-    return results;
+    const results = await Promise.all(groups.map((group) => searchGroup(words, group)));
+    return results.filter(({ totalCount }) => totalCount > 0);
   }
 
   async function findCorrection(words: string[]): Promise<string[] | null> {

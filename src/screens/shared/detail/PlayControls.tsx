@@ -55,17 +55,19 @@ export function PlayControls({ item, name, children }: PlayControlsProps): React
             {label}
           </Text>
         </Touchable>
-        {resumePoint && (
-          <IconButton
-            icon="refresh"
-            label="Play from the beginning"
-            variant="filled"
-            size={CONTROL_HEIGHT}
-            style={styles.mirrored}
-            onPress={() => navigation.navigate('Player', { video, startsOver: true })}
-          />
-        )}
-        {children}
+        <View style={styles.circles}>
+          {resumePoint && (
+            <IconButton
+              icon="refresh"
+              label="Play from the beginning"
+              variant="filled"
+              size={CONTROL_HEIGHT}
+              style={styles.mirrored}
+              onPress={() => navigation.navigate('Player', { video, startsOver: true })}
+            />
+          )}
+          {children}
+        </View>
       </View>
       {!isPlayable && server && <ServerNotice server={server} />}
     </View>
@@ -75,6 +77,7 @@ export function PlayControls({ item, name, children }: PlayControlsProps): React
 const useStyles = createStylesHook((colors) => ({
   root: { paddingHorizontal: GUTTER, gap: spacing.md },
   controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 10 },
+  circles: { flexDirection: 'row', gap: 10 },
   pill: {
     flexGrow: 1,
     maxWidth: '100%',

@@ -1,4 +1,4 @@
-import { and, count, eq, gt, inArray, lt, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, gt, inArray, lt, max, sql, type SQL } from 'drizzle-orm';
 import type { SharePath } from '../../lib/media/types';
 import type { SmbEntry } from '../../platform/smb';
 import type { Queryable } from '../database';
@@ -62,13 +62,46 @@ export async function markSubtreeSeen(
   await database.update(fileEntries).set({ seenInCrawl: generation }).where(isBelow(directory));
 }
 
+/** `rowSource` yields the columns of file entries. One JSON value crosses the bridge faster than rows. */
+async function selectIds(database: Queryable, rowSource: SQL): Promise<number[]> {
+  const [row] = await database.values<[string]>(
+    sql`SELECT json_group_array(file_entry.id) FROM ${rowSource}`,
+  );
+  return JSON.parse(row?.[0] ?? '[]') as number[];
+}
+
 /** `namesByDirectory` has pairs of a directory's path and names of its entries. */
-export function hasListedName(shareId: number, namesByDirectory: [string, string[]][]): SQL {
-  return sql`${fileEntries.id} IN (
-    WITH directory AS MATERIALIZED (
-      SELECT value ->> 0 AS path, value -> 1 AS names FROM json_each(${JSON.stringify(namesByDirectory)}))
-    SELECT entry.id FROM directory CROSS JOIN json_each(directory.names) child CROSS JOIN file_entry entry
-    WHERE entry.shareId = ${shareId} AND entry.parentPath = directory.path AND entry.name = child.value)`;
+export function selectIdsByName(
+  database: Queryable,
+  shareId: number,
+  namesByDirectory: [string, string[]][],
+): Promise<number[]> {
+  // The LIMIT keeps SQLite from extracting a directory's path again for each of its names.
+  return selectIds(
+    database,
+    sql`
+    (SELECT value ->> 0 AS path, value -> 1 AS names FROM json_each(${JSON.stringify(namesByDirectory)}) LIMIT -1) directory
+    CROSS JOIN json_each(directory.names) child CROSS JOIN file_entry
+    WHERE shareId = ${shareId} AND parentPath = directory.path AND name = child.value`,
+  );
+}
+
+/** The IDs from `firstId` to `lastId` that match `condition`. */
+export function selectIdsInRange(
+  database: Queryable,
+  condition: SQL,
+  firstId: number,
+  lastId: number,
+): Promise<number[]> {
+  return selectIds(
+    database,
+    sql`file_entry NOT INDEXED WHERE id BETWEEN ${firstId} AND ${lastId} AND ${condition}`,
+  );
+}
+
+export async function selectMaxEntryId(database: Queryable): Promise<number> {
+  const [row] = await database.select({ id: max(fileEntries.id) }).from(fileEntries);
+  return row?.id ?? 0;
 }
 
 export function selectStoredEntries(database: Queryable, ids: number[]): Promise<StoredEntry[]> {
@@ -129,14 +162,6 @@ export function selectEntriesAfter(
     )
     .orderBy(name)
     .limit(limit);
-}
-
-export async function selectEntryIds(database: Queryable, condition: SQL): Promise<number[]> {
-  const [row] = await database
-    .select({ ids: sql<string>`json_group_array(id)` })
-    .from(fileEntries)
-    .where(condition);
-  return JSON.parse(row?.ids ?? '[]') as number[];
 }
 
 /** Also deletes their media items and photos. Resolves to the number of deleted files. */

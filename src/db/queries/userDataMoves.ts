@@ -38,11 +38,14 @@ function selectIndexedVideos(
     .where(condition);
 }
 
-/** The videos that have user data and whose file entry matches `isUnseen`. */
-export function selectLostVideos(database: Queryable, isUnseen: SQL): Promise<IndexedVideo[]> {
+/** The videos that have user data and whose file is one of `fileIds`. */
+export function selectLostVideos(database: Queryable, fileIds: number[]): Promise<IndexedVideo[]> {
+  const hasUserData = sql`(
+    EXISTS (SELECT 1 FROM playback_state WHERE playback_state.contentKey = media_item.contentKey) OR
+    EXISTS (SELECT 1 FROM download WHERE download.contentKey = media_item.contentKey))`;
   return selectIndexedVideos(
     database,
-    and(inArray(mediaItems.contentKey, USER_DATA_KEYS), isUnseen),
+    and(inArray(fileEntries.id, jsonList(fileIds)), hasUserData),
   );
 }
 

@@ -1,6 +1,6 @@
 import { deleteCrawlRuns, selectLastCrawlRun } from '../../db/queries/crawlRuns';
 import { replaceDirectoryRule, selectDirectoryRules } from '../../db/queries/directoryRules';
-import { isBelow } from '../../db/queries/fileEntryWrites';
+
 import { selectServers, updateShare } from '../../db/queries/servers';
 import type { CrawlRun } from '../../db/schema/crawlRuns';
 import type { Share } from '../../db/schema/servers';
@@ -9,7 +9,7 @@ import type { DirectoryRule, RemoteFile, SharePath, Video } from '../../lib/medi
 import type { BackgroundService, ServiceContext } from '../context';
 import type { AppEvents } from '../events';
 import { describeVideo } from './describeVideo';
-import { refreshLibrary, removeEntries, updateDownloadItems } from './indexMaintenance';
+import { refreshLibrary, removeSubtree, updateDownloadItems } from './indexMaintenance';
 import { ProgressTracker, type CrawlProgress } from './progressTracker';
 import { EmptyShareError, reindexStoredEntries, runCrawl } from './shareCrawl';
 import { ShareTaskQueue } from './shareTaskQueue';
@@ -134,7 +134,7 @@ export function createCrawlService(context: ServiceContext): CrawlService {
       hasDroppedShare = true;
       await queue.run(shareId, async () => {
         await saveShareState(shareId, { crawlState: 'idle', crawlError: null, lastCrawlAt: null });
-        await removeEntries(context, isBelow({ shareId, path: '' }));
+        await removeSubtree(context, { shareId, path: '' });
         await deleteCrawlRuns(database, shareId);
       });
     }

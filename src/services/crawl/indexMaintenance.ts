@@ -1,6 +1,12 @@
 import type { SQL } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
-import { deleteFileEntries, selectEntryIds } from '../../db/queries/fileEntryWrites';
+import {
+  deleteFileEntries,
+  isBelow,
+  isUnseenBelow,
+  selectIdsInRange,
+  selectMaxEntryId,
+} from '../../db/queries/fileEntryWrites';
 import {
   deleteMediaItems,
   deleteObsoleteDownloadItems,
@@ -17,14 +23,16 @@ import {
   selectSuccessorCandidates,
 } from '../../db/queries/userDataMoves';
 import { parseFileKey } from '../../lib/classification/contentKey';
-import { findSuccessor } from '../../lib/crawl/successors';
+import { findSuccessor, type IndexedVideo } from '../../lib/crawl/successors';
 import { createVideoFields } from '../../lib/crawl/videoFields';
+import type { SharePath } from '../../lib/media/types';
 import type { ServiceContext } from '../context';
 import type { EventBus } from '../events';
 import { refreshShows, SHOW_CHUNK_SIZE } from './shows';
 import { forEachChunk, yieldIfDue } from './timeSlicing';
 
-const DELETION_CHUNK_SIZE = 500;
+const SCAN_CHUNK_SIZE = 20_000;
+const DELETION_CHUNK_SIZE = 300;
 
 export function emitUserDataMoved(events: EventBus): void {
   events.emit('playbackStateChanged', { origin: 'local' });
@@ -54,12 +62,28 @@ export async function updateDownloadItems(transaction: Queryable): Promise<boole
   return true;
 }
 
+async function findEntryIds(database: Queryable, condition: SQL): Promise<number[]> {
+  const maxId = await selectMaxEntryId(database);
+  const idLists: number[][] = [];
+  for (let firstId = 1; firstId <= maxId; firstId += SCAN_CHUNK_SIZE) {
+    idLists.push(
+      await selectIdsInRange(database, condition, firstId, firstId + SCAN_CHUNK_SIZE - 1),
+    );
+    await yieldIfDue();
+  }
+  return idLists.flat();
+}
+
 /** Moves the user data of videos that are about to be deleted, or are gone, to their new files. */
-export async function followMovedVideos(
+async function followMovedVideos(
   { database, events }: ServiceContext,
   isUnseen: SQL,
+  unseenIds: number[],
 ): Promise<void> {
-  const lostVideos = await selectLostVideos(database, isUnseen);
+  const lostVideos: IndexedVideo[] = [];
+  await forEachChunk(unseenIds, DELETION_CHUNK_SIZE, async (ids) => {
+    lostVideos.push(...(await selectLostVideos(database, ids)));
+  });
   const orphans = (await selectOrphanedFileKeys(database)).map((contentKey) => ({
     contentKey,
     ...parseFileKey(contentKey),
@@ -93,16 +117,32 @@ export async function followMovedVideos(
   emitUserDataMoved(events);
 }
 
-/** Deletes the matching file entries with their items. Resolves to the number of deleted files. */
-export async function removeEntries({ database }: ServiceContext, condition: SQL): Promise<number> {
+/** Deletes file entries with their items. Resolves to the number of deleted files. */
+async function removeEntries({ database }: ServiceContext, entryIds: number[]): Promise<number> {
   let fileCount = 0;
-  await forEachChunk(await selectEntryIds(database, condition), DELETION_CHUNK_SIZE, (ids) =>
+  await forEachChunk(entryIds, DELETION_CHUNK_SIZE, (ids) =>
     database.runTransaction(async (transaction) => {
       await updatePrimaryVersions(transaction, await deleteMediaItems(transaction, ids));
       fileCount += await deleteFileEntries(transaction, ids);
     }),
   );
   return fileCount;
+}
+
+export async function removeSubtree(context: ServiceContext, directory: SharePath): Promise<void> {
+  await removeEntries(context, await findEntryIds(context.database, isBelow(directory)));
+}
+
+/** Removes what the crawl of `generation` did not list. Resolves to the number of removed files. */
+export async function removeUnseenEntries(
+  context: ServiceContext,
+  root: SharePath,
+  generation: number,
+): Promise<number> {
+  const isUnseen = isUnseenBelow(root, generation);
+  const unseenIds = await findEntryIds(context.database, isUnseen);
+  await followMovedVideos(context, isUnseen, unseenIds);
+  return removeEntries(context, unseenIds);
 }
 
 /** Updates what is derived from all shares together: primary versions, download items and shows. */

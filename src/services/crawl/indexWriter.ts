@@ -1,8 +1,7 @@
 import {
   countEntriesBySliceHash,
-  hasListedName,
   markSlicesSeen,
-  selectEntryIds,
+  selectIdsByName,
   selectStoredEntries,
   type StoredEntry,
 } from '../../db/queries/fileEntryWrites';
@@ -105,7 +104,7 @@ export class IndexWriter {
       directory.path,
       entries.map(({ name }) => name),
     ]);
-    const ids = await selectEntryIds(database, hasListedName(this.pass.shareId, namesByDirectory));
+    const ids = await selectIdsByName(database, this.pass.shareId, namesByDirectory);
     const storedEntries = new Map<string, StoredEntry>();
     await forEachChunk(ids, LOOKUP_ENTRY_COUNT, async (chunk) => {
       for (const entry of await selectStoredEntries(database, chunk))

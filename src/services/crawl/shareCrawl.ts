@@ -2,8 +2,6 @@ import { insertCrawlRun, selectLastCrawlRun, updateCrawlRun } from '../../db/que
 import { selectDirectoryRules } from '../../db/queries/directoryRules';
 import {
   countLibraryItems,
-  isBelow,
-  isUnseenBelow,
   markSubtreeSeen,
   selectEntriesAfter,
 } from '../../db/queries/fileEntryWrites';
@@ -14,7 +12,7 @@ import { SmbError } from '../../lib/errors/smbError';
 import type { SharePath } from '../../lib/media/types';
 import { LIST_PAGE_SIZE, type ListPage, type SmbEntry } from '../../platform/smb';
 import type { ServiceContext } from '../context';
-import { followMovedVideos, refreshLibrary, removeEntries } from './indexMaintenance';
+import { refreshLibrary, removeSubtree, removeUnseenEntries } from './indexMaintenance';
 import { IndexWriter } from './indexWriter';
 import { TreeWalker, type WalkOptions, type WalkResult } from './treeWalker';
 
@@ -95,9 +93,7 @@ export async function runCrawl(context: ServiceContext, request: CrawlRequest): 
     for (const { path } of failedDirectories)
       await markSubtreeSeen(database, { shareId, path }, generation);
 
-    const isUnseen = isUnseenBelow(root, generation);
-    await followMovedVideos(context, isUnseen);
-    run.removed = await removeEntries(context, isUnseen);
+    run.removed = await removeUnseenEntries(context, root, generation);
     run.failedDirectories = failedDirectories.sort((first, second) =>
       first.path < second.path ? -1 : 1,
     );
@@ -147,7 +143,7 @@ export async function reindexStoredEntries(
   const exclusions = (await selectDirectoryRules(database, shareId)).filter(
     ({ rule }) => rule === 'excluded',
   );
-  for (const directory of exclusions) await removeEntries(context, isBelow(directory));
+  for (const directory of exclusions) await removeSubtree(context, directory);
   const failedDirectories = lastRun.failedDirectories.filter(
     ({ path }) => !exclusions.some((directory) => isInSubtree(path, directory.path)),
   );

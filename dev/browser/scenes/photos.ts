@@ -120,6 +120,9 @@ export const scenes: Scene[] = [
       await page.getByRole('slider', { name: 'Date' }).hover();
       await page.mouse.down();
       await page.mouse.move((page.viewportSize()?.width ?? 0) - 20, 290, { steps: 8 });
+      await page.waitForFunction(
+        () => document.querySelectorAll('[aria-label^="Scan"] img').length >= 24,
+      );
       await capture('dragging');
     },
   },
@@ -193,6 +196,7 @@ export const scenes: Scene[] = [
     async run(context) {
       const { page, capture } = context;
       await openViewer(context, 'IMG_4908.mp4', 'directory');
+      await waitForThumbnail(context, /^IMG_4908.mp4$/);
       await capture('video');
       await page.getByRole('button', { name: 'IMG_4909.jpg' }).click();
       await capture('damaged');

@@ -19,7 +19,7 @@ export interface ArtworkItem {
   file: RemoteFile | null;
 }
 
-export type ShowArtwork = Pick<
+type ShowArtwork = Pick<
   typeof shows.$inferSelect,
   'id' | 'artworkShareId' | 'artworkPath' | 'backdropPath'
 >;

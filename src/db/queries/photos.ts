@@ -1,14 +1,4 @@
-import {
-  and,
-  desc,
-  eq,
-  getTableColumns,
-  inArray,
-  isNotNull,
-  ne,
-  notInArray,
-  sql,
-} from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, ne, notInArray, sql, type SQL } from 'drizzle-orm';
 import type { RemoteFile, SharePath } from '../../lib/media/types';
 import type { PhotoMetadata } from '../../lib/photos/photoFile';
 import { MAX_PHOTO_TIME, toSortTime } from '../../lib/photos/photoTime';
@@ -45,6 +35,21 @@ export interface PendingPhoto {
   id: number;
   file: RemoteFile;
 }
+
+const metadataColumns = {
+  takenAt: photos.takenAt,
+  width: photos.width,
+  height: photos.height,
+  orientation: photos.orientation,
+  cameraMake: photos.cameraMake,
+  cameraModel: photos.cameraModel,
+  lens: photos.lens,
+  aperture: photos.aperture,
+  shutter: photos.shutter,
+  iso: photos.iso,
+  lat: photos.lat,
+  lon: photos.lon,
+};
 
 // Steps from month to month through the index, instead of formatting the date of every photo.
 const MONTHS_QUERY = sql`
@@ -100,18 +105,9 @@ export function selectPhoto(
   database: Queryable,
   file: SharePath,
 ): Promise<IndexedPhoto | undefined> {
-  const {
-    id,
-    rawName,
-    liveClipName,
-    metadataState,
-    fileId: _fileId,
-    sortTime: _sortTime,
-    searchText: _searchText,
-    ...metadata
-  } = getTableColumns(photos);
+  const { id, rawName, liveClipName, metadataState } = photos;
   return database
-    .select({ id, rawName, liveClipName, metadataState, metadata })
+    .select({ id, rawName, liveClipName, metadataState, metadata: metadataColumns })
     .from(fileEntries)
     .innerJoin(photos, eq(photos.fileId, fileEntries.id))
     .where(matchFileEntry(file))
@@ -155,17 +151,30 @@ export async function selectPendingPhotos(
     .limit(limit);
 }
 
-/** Null records that the file could not be read. */
+/**
+ * `results` is keyed by photo ID; null records that the file could not be read. It is one
+ * statement, so that a large batch does not keep the screens' queries waiting.
+ */
 export async function updatePhotoMetadata(
   database: Queryable,
-  photoId: number,
-  metadata: PhotoMetadata | null,
+  results: Map<number, PhotoMetadata | null>,
 ): Promise<void> {
-  const sortTime = metadata?.takenAt ? toSortTime(metadata.takenAt) : undefined;
+  const rows = [...results].map(([id, metadata]) => ({
+    ...metadata,
+    id,
+    metadataState: metadata ? 'read' : 'failed',
+    sortTime: metadata?.takenAt ? toSortTime(metadata.takenAt) : null,
+  }));
+  const getField = (name: string): SQL => sql`json_extract(result.value, ${`$.${name}`})`;
+  const fieldNames = [...Object.keys(metadataColumns), 'metadataState'];
   await database
     .update(photos)
-    .set({ ...metadata, sortTime, metadataState: metadata ? 'read' : 'failed' })
-    .where(eq(photos.id, photoId));
+    .set({
+      ...Object.fromEntries(fieldNames.map((name) => [name, getField(name)])),
+      sortTime: sql`coalesce(${getField('sortTime')}, ${photos.sortTime})`,
+    })
+    .from(sql`json_each(${JSON.stringify(rows)}) AS result`)
+    .where(eq(photos.id, getField('id')));
 }
 
 export async function requeueFailedPhotos(database: Queryable): Promise<void> {

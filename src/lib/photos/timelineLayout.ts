@@ -1,6 +1,6 @@
 import type { Timeline } from '../../db/queries/photos';
 
-export interface TimelineMetrics {
+interface TimelineMetrics {
   columnCount: number;
   /** Including the gap below the row. */
   rowHeight: number;

@@ -33,8 +33,8 @@ export function InfoSheet({ file, isOpen, onClose }: InfoSheetProps): ReactEleme
     <Sheet
       isOpen={isOpen}
       onClose={onClose}
-      title={formatPhotoDate(photoTime, 'EEEE d MMMM yyyy')}
-      subtitle={`${metadata?.takenAt ? 'Taken' : 'Modified'} at ${formatPhotoClock(photoTime)}`}
+      title={formatPhotoDate(photoTime, 'd MMMM yyyy')}
+      subtitle={`${metadata?.takenAt ? 'Taken' : 'Modified'} on ${formatPhotoDate(photoTime, 'EEEE')} at ${formatPhotoClock(photoTime)}`}
     >
       <View style={styles.cards}>
         {isLoading && <Skeleton width="100%" height={CAMERA_CARD_HEIGHT} radius={radii.lg} />}

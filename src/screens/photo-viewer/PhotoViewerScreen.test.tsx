@@ -140,7 +140,7 @@ describe('the Info sheet', () => {
     await openViewer('0.jpg');
     await pressButton('Info');
     expect(await screen.findByText(/^60 × 40 · /)).toBeOnTheScreen();
-    expect(screen.getByText('Modified at 14:30')).toBeOnTheScreen();
+    expect(screen.getByText('Modified on Saturday at 14:30')).toBeOnTheScreen();
     expect(screen.queryByText(/Aperture|Shutter|ISO|°/)).toBeNull();
     expect(screen.queryByTestId(/^map-pin/)).toBeNull();
   });

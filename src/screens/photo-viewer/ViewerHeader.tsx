@@ -30,7 +30,7 @@ export function ViewerHeader({ photoTime, onClose, onInfoPress }: ViewerHeaderPr
               variant="label"
               weight="bold"
               isCentered
-              numberOfLines={1}
+
               maxFontSizeMultiplier={1.4}
             >
               {formatPhotoDate(photoTime, 'd MMMM yyyy')}

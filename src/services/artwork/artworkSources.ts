@@ -8,7 +8,7 @@ import {
 import type { SharePath, Video } from '../../lib/media/types';
 import type { ArtworkShape, ArtworkSubject } from './artworkService';
 
-export interface ArtworkSources {
+interface ArtworkSources {
   /** In order of preference. */
   sidecars: SharePath[];
   /** The video whose frame is used when no sidecar is. */

@@ -14,7 +14,7 @@ export interface FileWindow {
   hasLaterFiles: boolean;
 }
 
-export interface FileSequence {
+interface FileSequence {
   /** Resolves to null when `anchor` is not in the sequence. */
   loadWindow(anchor: RemoteFile): Promise<FileWindow | null>;
 }

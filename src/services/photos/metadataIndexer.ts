@@ -99,9 +99,7 @@ export class MetadataIndexer {
       }
     };
     await Promise.all(batch.map((photo) => this.readSlots.runExclusive(() => readPhoto(photo))));
-    await this.context.database.runTransaction(async (transaction) => {
-      for (const [id, metadata] of results) await updatePhotoMetadata(transaction, id, metadata);
-    });
+    await updatePhotoMetadata(this.context.database, results);
     return results.size > 0;
   }
 }

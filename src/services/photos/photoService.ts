@@ -94,7 +94,7 @@ export function createPhotoService(
       if (photo?.metadataState === 'read') return photo.metadata;
       const metadata = await readPhotoMetadata(createRemoteSource(context, file, { signal }));
       if (photo) {
-        await updatePhotoMetadata(database, photo.id, metadata);
+        await updatePhotoMetadata(database, new Map([[photo.id, metadata]]));
         events.emit('photoMetadataChanged');
       }
       return metadata;

@@ -60,7 +60,7 @@ async function readTransform(reader: ByteReader, properties: HeifProperty[] = []
 }
 
 /** Everything in a single-image HEIC file that precedes its `dataLength` bytes of HEVC data. */
-export function encodeHeifHeader(
+function encodeHeifHeader(
   properties: { box: Uint8Array; isEssential: boolean }[],
   dataLength: number,
 ): Uint8Array {

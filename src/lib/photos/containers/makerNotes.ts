@@ -11,7 +11,7 @@ import {
 } from './tiff';
 
 /** A field that is read as the standard EXIF `tag` when the camera did not write that one. */
-export interface FallbackField {
+interface FallbackField {
   tag: number;
   ifd: Ifd | undefined;
   makerTag: number;

@@ -30,7 +30,7 @@ const MAX_INTEGER_COUNT = 16;
 /** Indexed by TIFF field type. */
 const TYPE_LENGTHS = [0, 1, 1, 2, 4, 8, 1, 1, 2, 4, 8, 4, 8, 4];
 
-export interface TiffOrigin {
+interface TiffOrigin {
   /** The file offset to which the offsets in a directory are relative. */
   baseOffset: number;
   isLittleEndian: boolean;

@@ -45,7 +45,7 @@ it('plays a download from Continue Watching with the server off, and dims the ot
   await renderApp(test);
   expect(await screen.findByRole('button', { name: /^Film.*unavailable$/ })).toBeOnTheScreen();
   fireEvent.press(
-    await screen.findByRole('button', { name: /^Resume Harbour.*S1 E1.*downloaded$/ }),
+    await screen.findByRole('button', { name: /^Continue Harbour.*S1 E1.*downloaded$/ }),
   );
   await expectLocalPlayback();
 });

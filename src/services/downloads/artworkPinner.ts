@@ -23,15 +23,13 @@ export class ArtworkPinner {
     private readonly store: RecordStore,
   ) {}
 
-  /** Tries once more for each running or complete download whose artwork is not final. */
+  /**
+   * Tries once more for each complete download whose artwork is not final. A running one is left
+   * out: while a frame request holds its source open, Samba hides edits from the transfer's check.
+   */
   pinMissingArtwork(): void {
     for (const { id, state, isArtworkPinned } of this.store.listRecords()) {
-      if (
-        isArtworkPinned ||
-        this.waitingIds.has(id) ||
-        (state !== 'downloading' && state !== 'done')
-      )
-        continue;
+      if (isArtworkPinned || this.waitingIds.has(id) || state !== 'done') continue;
       this.waitingIds.add(id);
       void this.mutex.runExclusive(() => this.runRequest(id));
     }
@@ -70,13 +68,12 @@ export class ArtworkPinner {
   }
 
   private async pinArtwork(downloadId: number, signal: AbortSignal): Promise<void> {
-    const { contentKey, video, state, serverId, isArtworkPinned } =
-      this.store.getRecord(downloadId);
+    const { contentKey, video, serverId, isArtworkPinned } = this.store.getRecord(downloadId);
     if (isArtworkPinned) return;
     await this.context.artwork.pinArtwork({ ...video, contentKey }, signal);
-    // A frame is final only when it came from the local file, and a sidecar image needs its server.
+    // A sidecar image may still be missing when its server was unavailable.
     const server = await selectServer(this.context.database, serverId);
-    if (signal.aborted || state !== 'done' || (server && server.status !== 'online')) return;
+    if (signal.aborted || (server && server.status !== 'online')) return;
     await this.store.updateRecord(downloadId, { isArtworkPinned: true });
   }
 }

@@ -41,7 +41,7 @@ export function createPlaybackService(context: PlaybackContext): PlaybackService
       const session = new PlaybackSession(context, prefetcher, store);
       sessions.add(session);
       if (sessions.size === 1) setPlayerActive(true);
-      void session.start(startsOver);
+      session.start(startsOver);
       return session;
     },
 

@@ -1,8 +1,7 @@
-import { selectPlaybackState } from '../../db/queries/playbackStates';
 import { applyLoopTap, getLoopRestartSec } from '../../lib/playback/abLoop';
 import { MONITOR_INTERVAL_MS } from '../../lib/playback/engineMonitor';
 import { filterProgress, type PendingSeek } from '../../lib/playback/progressFilter';
-import { isValidPosition, shouldOfferResume } from '../../lib/playback/resume';
+import { isValidPosition } from '../../lib/playback/resume';
 import { clampSeekPosition, isNearEnd } from '../../lib/playback/timeline';
 import type { PlaybackPosition } from '../../lib/playback/types';
 import type { VideoEngineEvent } from '../../platform/video';
@@ -24,6 +23,7 @@ export class PlaybackSession {
   private readonly recorder: PositionRecorder;
   private readonly closeController = new AbortController();
   private readonly cleanups: (() => void)[] = [];
+  private positionRestoration = Promise.resolve();
   private pendingSeek: PendingSeek | null = null;
   private seekCount = 0;
 
@@ -43,42 +43,26 @@ export class PlaybackSession {
       store,
       signal,
       usesHardwareDecoding: context.preferences.getPreferences().usesHardwareDecoding,
-      openInput: () => openMediaInput(context, prefetcher, video, signal),
+      openInput: () =>
+        openMediaInput(context, prefetcher, video, signal).finally(() => this.positionRestoration),
       onLoad: () => this.handleLoad(),
       onEvent: (event) => this.handleEngineEvent(event),
     });
   }
 
-  /** Failures become the store's `errorCode`; it does not reject. */
-  async start(startsOver: boolean): Promise<void> {
-    const { adapters, database, library, preferences } = this.context;
-    const { video } = this.store.getState();
+  /** Failures become the store's `errorCode`. */
+  start(startsOver: boolean): void {
+    const { lifecycle } = this.context.adapters;
     const monitorTimer = setInterval(() => void this.supervisor.checkEngine(), MONITOR_INTERVAL_MS);
     const saveTimer = setInterval(() => void this.recorder.savePosition(), SAVE_INTERVAL_MS);
     this.cleanups.push(
       () => [monitorTimer, saveTimer].forEach((timer) => clearInterval(timer)),
-      adapters.lifecycle.subscribe((isInForeground) => this.handleLifecycleChange(isInForeground)),
+      lifecycle.subscribe((isInForeground) => this.handleLifecycleChange(isInForeground)),
     );
-
-    try {
-      const saved = await selectPlaybackState(database, video.contentKey);
-      if (saved && !startsOver && shouldOfferResume(saved)) {
-        const { positionSec, durationSec } = saved;
-        this.store.setState({ positionSec, durationSec, resumedFromSec: positionSec });
-      }
-    } catch (error) {
-      adapters.logError('Reading the playback position failed', error);
-    }
-    if (this.closeController.signal.aborted) return;
-    const connection = this.supervisor.connect('starting');
-    await library.getAdjacentVideos(video).then(
-      ({ previous, next }) => {
-        const autoplaysNext = next !== null && preferences.getPreferences().autoplaysNextEpisode;
-        this.store.setState({ previousVideo: previous, nextVideo: next, autoplaysNext });
-      },
-      (error: unknown) => adapters.logError('Finding the adjacent videos failed', error),
-    );
-    await connection;
+    // Concurrent, because during a crawl each database read waits for a transaction.
+    if (!startsOver) this.positionRestoration = this.restorePosition();
+    void this.supervisor.connect('starting');
+    void this.loadAdjacentVideos();
   }
 
   setPaused(isPaused: boolean): void {
@@ -134,6 +118,23 @@ export class PlaybackSession {
     this.store.setState({ engine: null });
     this.cleanups.splice(0).forEach((cleanUp) => cleanUp());
     await Promise.all([this.recorder.savePosition(), this.supervisor.closeInput()]);
+  }
+
+  private async restorePosition(): Promise<void> {
+    const position = await this.recorder.loadResumePosition();
+    if (position) this.store.setState({ ...position, resumedFromSec: position.positionSec });
+  }
+
+  private async loadAdjacentVideos(): Promise<void> {
+    const { adapters, library, preferences } = this.context;
+    try {
+      const { previous, next } = await library.getAdjacentVideos(this.store.getState().video);
+      const autoplaysNext = next !== null && preferences.getPreferences().autoplaysNextEpisode;
+      this.store.setState({ previousVideo: previous, nextVideo: next, autoplaysNext });
+    } catch (error) {
+      if (!this.closeController.signal.aborted)
+        adapters.logError('Finding the adjacent videos failed', error);
+    }
   }
 
   private handleLoad(): void {

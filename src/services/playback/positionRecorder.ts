@@ -1,9 +1,9 @@
-import { saveLocalPlaybackState } from '../../db/queries/playbackStates';
-import { isFinished, isValidPosition } from '../../lib/playback/resume';
+import { saveLocalPlaybackState, selectPlaybackState } from '../../db/queries/playbackStates';
+import { isFinished, isValidPosition, shouldOfferResume } from '../../lib/playback/resume';
 import type { PlaybackPosition } from '../../lib/playback/types';
 import type { ServiceContext } from '../context';
 
-/** Holds the last position that an engine confirmed, and writes it on request. */
+/** Reads the saved position of a video, and writes the last recorded one on request. */
 export class PositionRecorder {
   private unsavedPosition: PlaybackPosition | null = null;
   private lastSave = Promise.resolve();
@@ -12,6 +12,18 @@ export class PositionRecorder {
     private readonly context: ServiceContext,
     private readonly contentKey: string,
   ) {}
+
+  /** Resolves to null when playback should begin at the start. It does not reject. */
+  async loadResumePosition(): Promise<PlaybackPosition | null> {
+    try {
+      const saved = await selectPlaybackState(this.context.database, this.contentKey);
+      if (!saved || !shouldOfferResume(saved)) return null;
+      return { positionSec: saved.positionSec, durationSec: saved.durationSec };
+    } catch (error) {
+      this.context.adapters.logError('Reading the playback position failed', error);
+      return null;
+    }
+  }
 
   recordPosition({ positionSec, durationSec }: PlaybackPosition): void {
     if (!isValidPosition({ positionSec, durationSec })) return;

@@ -8,7 +8,7 @@ import { isPrimaryVersion } from './videos';
 
 const FIRST_ROW = { offset: 0, limit: 1 };
 /** Next Up looks for shows among this many of the latest watched videos. */
-const RECENT_STATE_LIMIT = 2000;
+const RECENT_STATE_LIMIT = 1500;
 
 const isSpecial = sql`(${mediaItems.season} is 0)`;
 

@@ -38,9 +38,13 @@ function containsWordsWithTypos(column: Column, words: string[]): SQL | undefine
   const conditions = words.map((word) => {
     const patterns = createTypoPatterns(word);
     if (!patterns) return containsWord(column, word);
-    return and(
-      or(...patterns.fragments.map((fragment) => containsWord(column, fragment))),
-      or(...patterns.variants.map((variant) => containsWord(column, variant))),
+    return or(
+      ...patterns.map(({ fragment, variants }) =>
+        and(
+          containsWord(column, fragment),
+          or(...variants.map((variant) => containsWord(column, variant))),
+        ),
+      ),
     );
   });
   return and(...conditions);

@@ -7,16 +7,16 @@ const CJK_PATTERN = /[\u3040-\u9fff\uac00-\ud7af]/;
 // A different digit is a different year or episode, not a typo.
 const UNCORRECTABLE_PATTERN = /\d/;
 
-/** Describes the texts that contain a word with one character wrong, missing, extra or swapped. */
-export interface TypoPatterns {
-  /** Every such text contains one of these; they are much cheaper to test than `variants`. */
-  fragments: string[];
-  /** Every such text contains one of these, where `?` stands for any character. */
+/** Spellings of a word with one character wrong, missing, extra or swapped. */
+interface TypoPatterns {
+  /** A part of every one of `variants`, so one cheap test rules them all out. */
+  fragment: string;
+  /** `?` stands for any character. */
   variants: string[];
 }
 
 /** Returns null for a word that has to match exactly. `word` is normalised search text. */
-export function createTypoPatterns(word: string): TypoPatterns | null {
+export function createTypoPatterns(word: string): TypoPatterns[] | null {
   const characters = [...word];
   const minLength = CJK_PATTERN.test(word) ? MIN_CJK_WORD_LENGTH : MIN_WORD_LENGTH;
   if (characters.length < minLength || characters.length > MAX_WORD_LENGTH) return null;
@@ -32,12 +32,17 @@ export function createTypoPatterns(word: string): TypoPatterns | null {
       `${head}${getSlice(index + 1, index + 2)}${character}${getSlice(index + 2)}`,
     ];
   });
-  // One character lies between the fragments, so that a swap cannot alter both.
+  // A text that contains a variant also contains each shorter variant that is part of it.
+  const minimalVariants = [...new Set(variants)].filter(
+    (variant) =>
+      !variants.some((other) => other.length < variant.length && variant.includes(other)),
+  );
+  // One character lies between the fragments, so that no typo alters both.
   const middleIndex = Math.floor(characters.length / 2);
-  return {
-    fragments: [getSlice(0, middleIndex), getSlice(middleIndex + 1)],
-    variants: [...new Set(variants)],
-  };
+  return [getSlice(0, middleIndex), getSlice(middleIndex + 1)].map((fragment) => ({
+    fragment,
+    variants: minimalVariants.filter((variant) => variant.includes(fragment)),
+  }));
 }
 
 interface Spelling {

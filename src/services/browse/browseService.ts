@@ -1,7 +1,9 @@
 import { toRemoteFile, type BrowseEntry } from '../../lib/browse/entries';
 import { getFileKind } from '../../lib/media/fileKind';
 import type { FileKind, RemoteFile, SharePath } from '../../lib/media/types';
+import { LIST_PAGE_SIZE } from '../../platform/smb';
 import type { ServiceContext } from '../context';
+import { forEachChunk } from '../crawl/timeSlicing';
 import { DirectoryListing, type ListingSnapshot } from './directoryListing';
 import { readRemoteDirectory } from './directoryReaders';
 
@@ -18,6 +20,10 @@ export interface BrowseService {
   openDirectory(directory: SharePath, listener: (snapshot: ListingSnapshot) => void): OpenDirectory;
   /** The photos, images and videos of a directory, in the order that Browse shows. */
   listMediaFiles(directory: SharePath): Promise<RemoteFile[]>;
+}
+
+function isMediaEntry({ name, isDir }: BrowseEntry): boolean {
+  return !isDir && MEDIA_KINDS.includes(getFileKind(name));
 }
 
 export function createBrowseService(context: ServiceContext): BrowseService {
@@ -53,10 +59,11 @@ export function createBrowseService(context: ServiceContext): BrowseService {
     },
 
     async listMediaFiles(directory) {
-      const entries = await listEntries(directory);
-      return entries
-        .filter(({ name, isDir }) => !isDir && MEDIA_KINDS.includes(getFileKind(name)))
-        .map((entry) => toRemoteFile(directory, entry));
+      const files: RemoteFile[] = [];
+      await forEachChunk(await listEntries(directory), LIST_PAGE_SIZE, (entries) => {
+        files.push(...entries.filter(isMediaEntry).map((entry) => toRemoteFile(directory, entry)));
+      });
+      return files;
     },
   };
 }

@@ -11,7 +11,7 @@ interface Page {
   fetchNext: (() => Promise<Page>) | null;
 }
 
-export interface ReadOptions {
+interface ReadOptions {
   /** Rejects the read with `cancelled`. */
   signal: AbortSignal;
   /** Receives the sorted entries of the pages so far, unless they are complete. */

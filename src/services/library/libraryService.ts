@@ -38,7 +38,7 @@ import type { Video } from '../../lib/media/types';
 import type { ServiceContext } from '../context';
 
 const CONTINUE_WATCHING_LIMIT = 50;
-const NEXT_UP_SHOW_LIMIT = 40;
+const NEXT_UP_SHOW_LIMIT = 25;
 
 const VIDEO_TYPE_BY_SECTION = { movies: 'movie', homeVideos: 'homeVideo' } as const;
 

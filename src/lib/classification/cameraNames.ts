@@ -6,7 +6,7 @@ const CAMERA_NAME_PATTERN = pattern`^(?:
   [cp]\d{4,7}$ | m2u\d{5} | [a-z]\d{3}\s?c\d{3} |
   (?:video|signal|clip)[\s-]${YEAR}-?\d\d |
   whatsapp\svideo | screen[\s-]?record | screenrecorder | snapchat-\d | fullsizerender |
-  ${YEAR}${SEPARATOR}?[01]\d${SEPARATOR}?[0-3]\d[\s.t-]+[0-2]\d[\s.h-]?[0-5]\d |
+  ${YEAR}${SEPARATOR}?[01]\d${SEPARATOR}?[0-3]\d[\s.t-]*[0-2]\d[\s.h-]?[0-5]\d |
   [\da-f]{8}-[\da-f]{4}-[\da-f]{4}-
 )`;
 

@@ -1,6 +1,6 @@
 import { pattern, SEASON_WORD, SEPARATOR } from './patterns';
 
-export interface SeasonMarker {
+interface SeasonMarker {
   season: number;
   /** The text before the marker. */
   prefix: string;

@@ -35,7 +35,7 @@ export function createTitleKey(title: string): string {
   return key === '' ? title : key;
 }
 
-export interface YearMatch {
+interface YearMatch {
   year: number;
   index: number;
   endIndex: number;
@@ -60,7 +60,7 @@ function findBareYear(text: string, tagIndex: number): YearMatch | null {
   return toYearMatch(matches.filter(({ index }) => index < tagIndex).pop() ?? matches[0]);
 }
 
-export interface MovieTitle extends TitleAndYear {
+interface MovieTitle extends TitleAndYear {
   /** The text after the title and year. */
   suffix: string;
 }

@@ -19,7 +19,7 @@ export interface PlannedPhoto {
 }
 
 /** The library rows of a slice, by file name. Other files are only listed in Browse. */
-export interface SlicePlan {
+interface SlicePlan {
   videos: Map<string, PlannedVideo>;
   photos: Map<string, PlannedPhoto>;
 }

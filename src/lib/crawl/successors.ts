@@ -17,7 +17,7 @@ export interface IndexedVideo {
 }
 
 /** What a file-based content key tells about a video that is no longer indexed. */
-export interface OrphanedVideo extends Pick<IndexedVideo, 'contentKey' | 'size' | 'modifiedAt'> {
+interface OrphanedVideo extends Pick<IndexedVideo, 'contentKey' | 'size' | 'modifiedAt'> {
   nameHash: number;
 }
 

@@ -59,32 +59,19 @@ export function createVideo(classification: Classification, file: RemoteFile): V
 }
 
 export function createVideoFields(video: Video): VideoFields {
-  const {
-    contentKey,
-    type,
-    title,
-    year,
-    season,
-    episode,
-    endEpisode,
-    airDate,
-    part,
-    showKey,
-    showTitle,
-    file,
-  } = video;
-  const showYear = /:(\d{4})$/.exec(showKey ?? '')?.[1];
-  const stem = file === null ? title : getStem(file.path);
+  const { title, year, season, episode, airDate, showTitle } = video;
+  const showYear = /:(\d{4})$/.exec(video.showKey ?? '')?.[1];
+  const stem = video.file === null ? title : getStem(video.file.path);
   return {
-    contentKey,
-    type,
+    contentKey: video.contentKey,
+    type: video.type,
     title,
     year,
     season,
     episode,
-    endEpisode,
+    endEpisode: video.endEpisode,
     airDate,
-    part,
+    part: video.part,
     showTitle,
     showYear: showYear === undefined ? null : Number(showYear),
     titleKey: createTitleKey(showTitle ?? title),

@@ -76,6 +76,17 @@ describe('a running crawl', () => {
     expect(smb.countRequests('list')).toBe(1);
   });
 
+  it('fails without removing anything when a batch cannot be written', async () => {
+    const test = await crawlFakeShare(['a.mkv']);
+    test.share.remove('a.mkv');
+    test.share.addFiles(Array.from({ length: 8000 }, (_, index) => `${index % 100}/${index}.txt`));
+    jest
+      .spyOn(test.services.database, 'runTransaction')
+      .mockRejectedValue(new Error('database or disk is full'));
+    await expect(test.crawl()).rejects.toThrow('disk is full');
+    expect(await test.listFilePaths()).toEqual(['a.mkv']);
+  });
+
   it('lists at background priority', async () => {
     const { smb } = await crawlFakeShare(['A/a.mkv']);
     expect(

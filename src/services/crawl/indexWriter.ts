@@ -26,8 +26,9 @@ export class IndexWriter {
   private slices: ListingSlice[] = [];
   private entryCount = 0;
   private timer: ReturnType<typeof setTimeout> | undefined;
-  private queuedBatchCount = 0;
-  /** Once it rejects, every later batch is dropped and every later call rejects. */
+  /** Oldest first. A failed write stays, so that `addSlice` reports it. */
+  private readonly queuedWrites: Promise<void>[] = [];
+  /** Once it rejects, every later batch is dropped. */
   private lastWrite: Promise<void> = Promise.resolve();
 
   constructor(
@@ -41,7 +42,7 @@ export class IndexWriter {
     // A preview ends its batch, because the slices that replace it must find its rows stored.
     if (this.entryCount >= BATCH_ENTRY_COUNT || slice.hash === null) this.queueBatch();
     else this.scheduleBatch();
-    if (this.queuedBatchCount >= MAX_QUEUED_BATCH_COUNT) await this.lastWrite;
+    while (this.queuedWrites.length >= MAX_QUEUED_BATCH_COUNT) await this.queuedWrites[0];
   }
 
   /** Resolves when every added slice is stored. */
@@ -54,7 +55,7 @@ export class IndexWriter {
   private scheduleBatch(): void {
     this.timer ??= setTimeout(() => {
       this.timer = undefined;
-      if (this.queuedBatchCount === 0) this.queueBatch();
+      if (this.queuedWrites.length === 0) this.queueBatch();
       else this.scheduleBatch();
     }, MAX_BATCH_DELAY_MS);
   }
@@ -66,11 +67,12 @@ export class IndexWriter {
     if (slices.length === 0) return;
     this.slices = [];
     this.entryCount = 0;
-    this.queuedBatchCount += 1;
+
     this.lastWrite = this.lastWrite.then(async () => {
       await this.writeBatch(slices);
-      this.queuedBatchCount -= 1;
+      void this.queuedWrites.shift();
     });
+    this.queuedWrites.push(this.lastWrite);
     // `addSlice` and `flush` report the failure.
     this.lastWrite.catch(() => undefined);
   }

@@ -23,7 +23,7 @@ export class EmptyShareError extends Error {
   override readonly name = 'EmptyShareError';
 }
 
-export interface CrawlRequest {
+interface CrawlRequest {
   root: SharePath;
   /** Whether the user has confirmed that an empty share's items may be removed. */
   acceptsEmptyShare: boolean;

@@ -86,7 +86,7 @@ function loadLibVlc() {
   };
 }
 
-export type LibVlc = ReturnType<typeof loadLibVlc>;
+type LibVlc = ReturnType<typeof loadLibVlc>;
 
 let libVlc: LibVlc | undefined;
 

@@ -12,7 +12,7 @@ import {
 } from '../services/playback/playerState';
 import { useServices } from './services';
 
-export interface Player {
+interface Player {
   store: PlayerStore;
   session: PlaybackSession;
 }

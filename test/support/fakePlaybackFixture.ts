@@ -7,7 +7,7 @@ import { playWithFakeEngine, type FakePlayback } from './playWithFakeEngine';
 
 export const FILM_PATH = 'Movies/Film (2019).mkv';
 
-export interface FakePlaybackFixture extends TestServices {
+interface FakePlaybackFixture extends TestServices {
   video: Video;
   openPlayback(startsOver?: boolean): FakePlayback;
   /** Opens a session whose engine has started and has then reached `positionSec`. */

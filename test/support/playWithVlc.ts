@@ -19,7 +19,7 @@ import type { Samba } from './samba';
 import { getTimecodeVideo, hasSubtitle, readFrameSecond, type VideoRecipe } from './timecodeVideos';
 import { waitUntil } from './waitUntil';
 
-export interface Frame {
+interface Frame {
   second: number;
   hasSubtitle: boolean;
   /** On the clock of `performance.now`. */

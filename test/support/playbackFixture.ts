@@ -11,7 +11,7 @@ import { addTimecodeVideo, playWithVlc, type VlcPlayback } from './playWithVlc';
 import { startSamba, type Samba } from './samba';
 import type { VideoRecipe } from './timecodeVideos';
 
-export interface PlaybackFixture {
+interface PlaybackFixture {
   samba: Samba;
   proxy: DelayProxy;
   test: SambaServices;

@@ -9,7 +9,7 @@ export const STALL_TIMEOUT_MS = 15_000;
 const PICTURE_TIMEOUT_MS = 6000;
 
 /** Counts monitor intervals, not clock time, so that a pause or a suspension is no stall. */
-export interface MonitorState {
+interface MonitorState {
   positionSec: number;
   fetchedByteCount: number;
   /** Since the position last changed. */
@@ -19,7 +19,7 @@ export interface MonitorState {
   picturelessMs: number;
 }
 
-export interface MonitorSample {
+interface MonitorSample {
   positionSec: number;
   hasPicture: boolean;
   /** Null for a download. */

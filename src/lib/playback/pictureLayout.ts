@@ -1,6 +1,6 @@
 import type { ImageSize } from '../../platform/imaging';
 
-export interface PictureLayout {
+interface PictureLayout {
   /** Of the picture on screen, without its black bars. */
   size: ImageSize;
   /** Enlarges an engine view of the viewport's size so that its picture has `size`. */

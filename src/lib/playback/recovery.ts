@@ -5,7 +5,7 @@ export type EngineFailure = 'cannotDecode' | 'incomplete' | 'timeout';
 
 export type PlaybackErrorCode = SmbErrorCode | EngineFailure | 'emptyFile';
 
-export interface FailureContext {
+interface FailureContext {
   failure: EngineFailure;
   /** The stream failed, or the app was suspended, since the engine was loaded. */
   isConnectionSuspect: boolean;
@@ -15,7 +15,7 @@ export interface FailureContext {
   usesHardwareDecoding: boolean;
 }
 
-export type Recovery =
+type Recovery =
   | { action: 'reconnect' }
   | { action: 'decodeInSoftware' }
   | { action: 'fail'; errorCode: PlaybackErrorCode };

@@ -6,7 +6,7 @@ export type MenuName = 'audio' | 'subtitles' | 'options' | 'speed' | 'rotation';
 export type Rotation = Exclude<OrientationLock, 'default'>;
 
 /** The state of the screen itself, which lasts from one episode to the next. */
-export interface ControlsState {
+interface ControlsState {
   areControlsVisible: boolean;
   /** Increases with each touch, which restarts the timer that hides the controls. */
   interactionCount: number;
@@ -20,7 +20,7 @@ export interface ControlsState {
   skipFeedbackSec: number;
 }
 
-export type ControlsStore = StoreApi<ControlsState>;
+type ControlsStore = StoreApi<ControlsState>;
 
 export const ControlsContext = createContext<ControlsStore | null>(null);
 

@@ -78,7 +78,8 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.{ts,tsx}'],
-    ignores: TEST_FILES,
+    // A scene's functions are typed by `Scene`.
+    ignores: [...TEST_FILES, 'dev/browser/scenes/**'],
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
   },
   {

@@ -6,7 +6,9 @@ export interface ByteSource {
 
 /** Holds the whole header of most photos. */
 const FIRST_FETCH_LENGTH = 32 * 1024;
-const MIN_FETCH_LENGTH = 8 * 1024;
+const MIN_FETCH_LENGTH = 16 * 1024;
+/** A fetch starts at a multiple of this, because related data often lies just before an offset. */
+const FETCH_ALIGNMENT = 8 * 1024;
 
 /** No file, however it is corrupted, costs more than this to parse. */
 export const READ_LIMITS = {
@@ -58,9 +60,11 @@ export class ByteReader {
   }
 
   private async fetchChunk(
-    offset: number,
-    minLength: number,
+    requiredOffset: number,
+    requiredLength: number,
   ): Promise<{ offset: number; bytes: Uint8Array }> {
+    const offset = requiredOffset - (requiredOffset % FETCH_ALIGNMENT);
+    const minLength = requiredOffset + requiredLength - offset;
     const preferredLength = this.chunks.length === 0 ? FIRST_FETCH_LENGTH : MIN_FETCH_LENGTH;
     const length = Math.min(Math.max(minLength, preferredLength), this.size - offset);
     if (

@@ -116,7 +116,7 @@ describe('metadata', () => {
       jpeg = insertJpegSegment(jpeg, 0xe9, 'data', new Uint8Array(65_000));
     const source = createMemorySource(jpeg);
     expect(await readPhotoMetadata(source)).toEqual({ ...FIXTURE_METADATA, ...FULL_SIZE });
-    expect(Math.max(...source.requestedLengths.slice(1))).toBe(8 * 1024);
+    expect(Math.max(...source.requestedLengths.slice(1))).toBe(16 * 1024);
   });
 
   it('passes on a network error', async () => {

@@ -66,7 +66,7 @@ export function SearchResults({
     <View style={styles.groups}>
       {correctedQuery !== null && (
         <Text role="alert" color="secondaryText" style={styles.correction}>
-          Showing results for <Text weight="semibold">{correctedQuery}</Text>
+          Showing results for “{correctedQuery}”
         </Text>
       )}
       {groups.map((result) => (

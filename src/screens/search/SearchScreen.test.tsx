@@ -54,7 +54,7 @@ it.each([
 
 it('lists a whole group under "See all", also after a corrected typo', async () => {
   await renderSearch('harbuor');
-  await screen.findByText('Showing results for harbour');
+  await screen.findByText('Showing results for “harbour”');
   await pressButton('See all Episodes');
   expect(await screen.findByRole('button', { name: /S1 E4/ })).toBeOnTheScreen();
 });

@@ -3,9 +3,9 @@ import type { FailedDirectory, ListedDirectory, ListingSlice } from '../../lib/c
 import { getErrorCode, SmbError, type SmbErrorCode } from '../../lib/errors/smbError';
 import { joinPath } from '../../lib/media/paths';
 import type { DirectoryRule, SharePath } from '../../lib/media/types';
-import type { ListPage, SmbEntry } from '../../platform/smb';
+import { LIST_PAGE_SIZE, type ListPage, type SmbEntry } from '../../platform/smb';
 import { DirectoryListing, type PendingDirectory } from './directoryListing';
-import { scheduleWork } from './timeSlicing';
+import { forEachChunk, scheduleWork } from './timeSlicing';
 
 export interface WalkOptions {
   /** The subtree to walk. The directories above it are listed only for their artwork. */
@@ -123,9 +123,11 @@ export class TreeWalker {
     const listing = await this.listDirectory(pending);
     if (!listing) return;
     const directory = listing.describeDirectory();
-    for (const { name, directoryId } of listing.subdirectories) {
-      this.enqueue(joinPath(directory.path, name), directory, directoryId);
-    }
+    await forEachChunk(listing.subdirectories, LIST_PAGE_SIZE, (entries) => {
+      for (const { name, directoryId } of entries) {
+        this.enqueue(joinPath(directory.path, name), directory, directoryId);
+      }
+    });
     onEnqueued();
     if (!isInSubtree(directory.path, root.path)) return;
     for (const name of listing.overlongNames) {

@@ -58,8 +58,7 @@ export const fileStore: FileStore = {
 
   async remove(location) {
     const uri = getUri(location);
-    const { exists, isDirectory } = Paths.info(uri);
-    if (exists) (isDirectory ? new Directory(uri) : new File(uri)).delete();
+    [new File(uri), new Directory(uri)].find((entry) => entry.exists)?.delete();
   },
 
   getDiskSpace: async () => ({

@@ -1,0 +1,38 @@
+import kotlin from '@ast-grep/lang-kotlin';
+import swift from '@ast-grep/lang-swift';
+import { parse, registerDynamicLanguage } from '@ast-grep/napi';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { REPOSITORY_DIRECTORY, runProgram } from './support';
+
+registerDynamicLanguage({ swift, kotlin });
+
+function listModuleFiles(extension) {
+  const args = ['ls-files', '--cached', '--others', '--exclude-standard', `modules/*.${extension}`];
+  return runProgram('git', args).trim().split('\n');
+}
+
+function listSyntaxErrors(language, source) {
+  return parse(language, source)
+    .root()
+    .findAll({ rule: { kind: 'ERROR' } })
+    .map((node) => `line ${node.range().start.line + 1}: ${node.text()}`);
+}
+
+describe.each([
+  ['swift', 'swift'],
+  ['kotlin', 'kt'],
+])('%s', (language, extension) => {
+  it.each(listModuleFiles(extension))('parses %s', (file) => {
+    const source = readFileSync(path.join(REPOSITORY_DIRECTORY, file), 'utf8');
+    expect(listSyntaxErrors(language, source)).toEqual([]);
+  });
+
+  it('detects an unbalanced bracket', () => {
+    expect(listSyntaxErrors(language, 'class Example { var size = max(1, 2 }}')).not.toEqual([]);
+  });
+});
+
+it.each(listModuleFiles('podspec'))('parses %s', (file) => {
+  expect(runProgram('ruby', ['-c', file])).toContain('Syntax OK');
+});

@@ -127,7 +127,9 @@ export function findNumberInSeason(file: VideoFile): EpisodeMarker | null {
 export function findCompactNumber(file: VideoFile): EpisodeMarker | null {
   const { name, directory, library } = file;
   if (!canBeLooseEpisode(file) || name.isFansub || directory.isAnime) return null;
-  if (library !== 'tv' && (directory.movie || !hasSourceTag(name.text))) return null;
+  const isRelease =
+    hasSourceTag(name.text) || (file.isRipContainer && /^\w+\.\S+$/.test(name.text));
+  if (library !== 'tv' && (directory.movie || !isRelease)) return null;
   const text = getTextBeforeTags(file);
   const marker = findEpisodeMarker(text, COMPACT_NUMBER_PATTERNS);
   if (

@@ -56,7 +56,8 @@ export function describeMovie(file: VideoFile): Classification {
   const { title, part: titlePart } =
     parsed.year === null ? splitTrailingPart(parsed.title) : { title: parsed.title, part: null };
   const part = titlePart ?? findPart(parsed.suffix) ?? (directory.movie && directory.disc);
-  const isUntitled = PLACEHOLDER_PATTERN.test(title) || DISC_STREAM_PATTERN.test(name.text);
+  // A directory without a year can be a genre, so it names only the files that tools call `movie`.
+  const isUntitled = /^(?:movie)?$/i.test(title) || DISC_STREAM_PATTERN.test(name.text);
   const movie = directory.movie ?? (isUntitled && parsed.year === null ? directory.show : null);
   const isSceneFile = directory.movie?.isRelease === true && SCENE_FILE_PATTERN.test(name.text);
 

@@ -76,8 +76,14 @@ export function parseMovieTitle(text: string, tagIndex: number): MovieTitle {
   }
   const endIndex = Math.min(match?.index ?? text.length, tagIndex);
   const precedesTag = endIndex === tagIndex && tagIndex < text.length;
+  // In a release name, parentheses before the year hold a translated title.
+  const head = text
+    .slice(0, endIndex)
+    .replace(/(?<=\w[\s.])\([^()]+\)[\s.]$/, (title) =>
+      /\d/.test(text.charAt(endIndex)) ? '' : title,
+    );
   return {
-    title: cleanTitle(removeTrailingTags(text.slice(0, endIndex), precedesTag)),
+    title: cleanTitle(removeTrailingTags(head, precedesTag)),
     year: match?.year ?? null,
     suffix: text.slice(match?.index === endIndex ? match.endIndex : endIndex),
   };

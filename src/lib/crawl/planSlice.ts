@@ -5,7 +5,13 @@ import { getFileKind, isRawPhoto } from '../media/fileKind';
 import { getExtension, getStem, joinPath } from '../media/paths';
 import { canBeArtwork, getFoldedStem, isArtworkName, parseSidecarName } from './artworkNames';
 import type { ListingSlice } from './types';
-import { resolveVideoArtwork, type VideoArtwork } from './videoArtwork';
+import {
+  hasArtwork,
+  listArtworkDirectories,
+  NO_ARTWORK,
+  resolveVideoArtwork,
+  type VideoArtwork,
+} from './videoArtwork';
 import type { VideoFields } from './videoFields';
 
 export interface PlannedVideo {
@@ -71,6 +77,33 @@ function collectSidecars(
   return sidecars;
 }
 
+function attachArtwork(
+  { directory, isWholeDirectory }: ListingSlice,
+  videos: Map<string, VideoFields>,
+  imageNames: string[],
+): Map<string, PlannedVideo> {
+  const plannedVideos = new Map<string, PlannedVideo>();
+  if (videos.size === 0) return plannedVideos;
+  const sidecars = collectSidecars(directory.path, imageNames);
+  const hasDirectoryArtwork = listArtworkDirectories(directory).some(hasArtwork);
+  const titles = new Set(
+    Array.from(
+      videos.values(),
+      (video) => `${video.titleKey}:${video.type === 'movie' ? video.year : ''}`,
+    ),
+  );
+  const isOnlyTitle = isWholeDirectory && titles.size === 1;
+  for (const [name, fields] of videos) {
+    const images = sidecars.size > 0 ? sidecars.get(getFoldedStem(name)) : undefined;
+    const artwork =
+      images || hasDirectoryArtwork
+        ? resolveVideoArtwork(fields, directory, images, isOnlyTitle)
+        : NO_ARTWORK;
+    plannedVideos.set(name, { fields, artwork });
+  }
+  return plannedVideos;
+}
+
 /** `classifiedVideos` has the slice's videos by file name, without extras. */
 export function planSlice(
   slice: ListingSlice,
@@ -126,24 +159,5 @@ export function planSlice(
     }
   }
 
-  const sidecars =
-    videos.size > 0 ? collectSidecars(directory.path, photoNames.filter(canBeArtwork)) : null;
-  const titles = new Set(
-    Array.from(
-      videos.values(),
-      (video) => `${video.titleKey}:${video.type === 'movie' ? video.year : ''}`,
-    ),
-  );
-  const isOnlyTitle = slice.isWholeDirectory && titles.size === 1;
-  const plannedVideos: SlicePlan['videos'] = new Map();
-  for (const [name, video] of videos) {
-    const artwork = resolveVideoArtwork(
-      video,
-      directory,
-      sidecars?.get(getFoldedStem(name)),
-      isOnlyTitle,
-    );
-    plannedVideos.set(name, { fields: video, artwork });
-  }
-  return { videos: plannedVideos, photos };
+  return { videos: attachArtwork(slice, videos, photoNames.filter(canBeArtwork)), photos };
 }

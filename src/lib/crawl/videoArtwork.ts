@@ -16,7 +16,14 @@ export function listArtworkDirectories(directory: ListedDirectory): ListedDirect
   return [directory, directory.parent, directory.parent?.parent].filter((candidate) => !!candidate);
 }
 
-function hasArtwork({ artwork }: ListedDirectory): boolean {
+export const NO_ARTWORK: VideoArtwork = {
+  artworkPath: null,
+  backdropPath: null,
+  showArtworkPath: null,
+  showBackdropPath: null,
+};
+
+export function hasArtwork({ artwork }: ListedDirectory): boolean {
   return Object.values(artwork).some(Boolean);
 }
 

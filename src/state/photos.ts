@@ -1,4 +1,5 @@
 import { queryOptions, useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import type { RemoteFile } from '../lib/media/types';
 import type { PhotoMetadata } from '../lib/photos/photoFile';
 import type { Rendition } from '../lib/photos/previewChoice';
@@ -42,6 +43,12 @@ interface PhotoImage {
   retry(): void;
 }
 
+function useImageQuery(query: ReturnType<typeof getImageQuery>, isEnabled: boolean): PhotoImage {
+  const { data, error, isLoading, refetch } = useQuery({ ...query, enabled: isEnabled });
+  // A cached image never fails to load, so an earlier result names a file that is gone.
+  return { image: error ? undefined : data, error, isLoading, retry: () => void refetch() };
+}
+
 /**
  * Unmounting or a new file cancels the work. While it is not enabled, it still returns what
  * another hook has loaded.
@@ -52,10 +59,24 @@ export function usePhotoImage(
   isEnabled = true,
 ): PhotoImage {
   const priority = rendition === 'thumbnail' ? 'visible' : 'urgent';
-  const query = getImageQuery(useServices().photos, file, rendition, priority);
-  const { data, error, isLoading, refetch } = useQuery({ ...query, enabled: isEnabled });
-  // A cached image never fails to load, so an earlier result names a file that is gone.
-  return { image: error ? undefined : data, error, isLoading, retry: () => void refetch() };
+  return useImageQuery(getImageQuery(useServices().photos, file, rendition, priority), isEnabled);
+}
+
+/** For a list that also mounts cells beyond the screen, whose thumbnails come last. */
+export function useCellThumbnail(file: RemoteFile, isOnScreen: boolean): PhotoImage {
+  const { photos } = useServices();
+  const thumbnail = useImageQuery(getImageQuery(photos, file, 'thumbnail', 'prefetch'), true);
+  const isAwaited = isOnScreen && thumbnail.isLoading;
+  useEffect(() => {
+    if (!isAwaited) return;
+    // A second request for the same image raises its priority. The query reports the outcome.
+    const controller = new AbortController();
+    photos
+      .getImage(file, 'thumbnail', { priority: 'visible', signal: controller.signal })
+      .catch(() => undefined);
+    return () => controller.abort();
+  }, [file, isAwaited, photos]);
+  return thumbnail;
 }
 
 /** Null while it loads and when there is none. */

@@ -121,7 +121,7 @@ export const scenes: Scene[] = [
       await page.mouse.down();
       await page.mouse.move((page.viewportSize()?.width ?? 0) - 20, 290, { steps: 8 });
       await page.waitForFunction(
-        () => document.querySelectorAll('[aria-label^="Scan"] img').length >= 24,
+        () => document.querySelectorAll('[aria-label^="Scan"] img').length >= 12,
       );
       await capture('dragging');
     },

@@ -28,6 +28,7 @@ interface CellProps {
   file: RemoteFile;
   index: number;
   isCurrent: boolean;
+  isOnScreen: boolean;
   onSelect(index: number): void;
 }
 
@@ -35,6 +36,7 @@ const FilmstripCell = memo(function FilmstripCell({
   file,
   index,
   isCurrent,
+  isOnScreen,
   onSelect,
 }: CellProps): ReactElement {
   const sizeStyle = useAnimatedStyle(() => {
@@ -60,7 +62,7 @@ const FilmstripCell = memo(function FilmstripCell({
               <Icon name="play" size={14} style={styles.videoIcon} />
             </>
           ) : (
-            <PhotoThumbnail file={file} iconSize={16} />
+            <PhotoThumbnail file={file} iconSize={16} isOnScreen={isOnScreen} />
           )}
         </View>
       </Animated.View>
@@ -114,6 +116,7 @@ export function Filmstrip({ files, index, onSelect }: FilmstripProps): ReactElem
           file={cell.item}
           index={cell.index}
           isCurrent={cell.index === index}
+          isOnScreen={Math.abs(cell.index - index) * CELL_WIDTH < width / 2}
           onSelect={onSelect}
         />
       )}

@@ -17,13 +17,17 @@ import { PhotoThumbnail } from './PhotoThumbnail';
 
 export const TILE_GAP = 2;
 
+interface PhotoTileProps {
+  photo: TimelinePhoto | null;
+  size: number;
+  isOnScreen: boolean;
+}
+
 const PhotoTile = memo(function PhotoTile({
   photo,
   size,
-}: {
-  photo: TimelinePhoto | null;
-  size: number;
-}): ReactElement {
+  isOnScreen,
+}: PhotoTileProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const tileStyle = [styles.tile, { width: size, height: size }];
@@ -43,7 +47,7 @@ const PhotoTile = memo(function PhotoTile({
       onPress={() => navigation.navigate('PhotoViewer', { file, scope: 'timeline' })}
       style={tileStyle}
     >
-      <PhotoThumbnail file={file} iconSize={24} />
+      <PhotoThumbnail file={file} iconSize={24} isOnScreen={isOnScreen} />
       {(hasRaw || hasLiveClip) && (
         <View style={styles.badge}>
           {hasLiveClip && <LivePhotoIcon size={14} color={mediaColors.text} />}
@@ -61,9 +65,14 @@ const PhotoTile = memo(function PhotoTile({
 interface PhotoRowProps {
   row: TimelineRow;
   photoIds: number[];
+  isOnScreen: boolean;
 }
 
-export const PhotoRow = memo(function PhotoRow({ row, photoIds }: PhotoRowProps): ReactElement {
+export const PhotoRow = memo(function PhotoRow({
+  row,
+  photoIds,
+  isOnScreen,
+}: PhotoRowProps): ReactElement {
   const styles = useStyles();
   const page = useTimelinePage(photoIds.slice(row.page.start, row.page.end));
   return (
@@ -73,6 +82,7 @@ export const PhotoRow = memo(function PhotoRow({ row, photoIds }: PhotoRowProps)
           key={column}
           photo={page?.[row.start - row.page.start + column] ?? null}
           size={row.height - TILE_GAP}
+          isOnScreen={isOnScreen}
         />
       ))}
     </View>

@@ -3,19 +3,23 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getErrorCode } from '../../lib/errors/smbError';
 import type { RemoteFile } from '../../lib/media/types';
-import { usePhotoImage } from '../../state/photos';
+import { useCellThumbnail } from '../../state/photos';
 import { Icon } from '../../ui/Icon';
 import { durationsMs } from '../../ui/tokens';
+
+interface PhotoThumbnailProps {
+  file: RemoteFile;
+  iconSize: number;
+  isOnScreen: boolean;
+}
 
 /** Fills its parent, with an icon in place of a photo that is damaged or out of reach. */
 export function PhotoThumbnail({
   file,
   iconSize,
-}: {
-  file: RemoteFile;
-  iconSize: number;
-}): ReactElement | null {
-  const { image, error } = usePhotoImage(file, 'thumbnail');
+  isOnScreen,
+}: PhotoThumbnailProps): ReactElement | null {
+  const { image, error } = useCellThumbnail(file, isOnScreen);
   if (image) {
     return (
       <Image

@@ -74,14 +74,15 @@ export function PhotoTimeline({
     rowHeight,
     onScrolledChange: setIsScrolled,
   });
+  const { steppedPosition } = scroll;
   const renderRow = useCallback<ListRenderItem<TimelineRow>>(
-    ({ item: row }) =>
-      row.kind === 'photos' ? (
-        <PhotoRow row={row} photoIds={photoIds ?? []} />
-      ) : (
-        <MonthHeader row={row} />
-      ),
-    [photoIds],
+    ({ item: row }) => {
+      if (row.kind === 'monthHeader') return <MonthHeader row={row} />;
+      const top = row.offset - steppedPosition;
+      const isOnScreen = top + row.height > 0 && top < height + row.height;
+      return <PhotoRow row={row} photoIds={photoIds ?? []} isOnScreen={isOnScreen} />;
+    },
+    [photoIds, steppedPosition, height],
   );
 
   function renderEmptyList(): ReactElement {

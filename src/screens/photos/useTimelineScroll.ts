@@ -19,6 +19,8 @@ interface TimelineScroll {
   position: SharedValue<number>;
   /** The month at the top of the list, once it has scrolled. */
   monthTime: number | undefined;
+  /** `position`, rounded down to a multiple of the row height so that it changes less often. */
+  steppedPosition: number;
   /** Whether it has scrolled among the rows in the last moments. */
   isActive: boolean;
   handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void;
@@ -34,6 +36,7 @@ export function useTimelineScroll({
 }: TimelineScrollOptions): TimelineScroll {
   const position = useSharedValue(0);
   const [monthTime, setMonthTime] = useState<number>();
+  const [steppedPosition, setSteppedPosition] = useState(0);
   const [isActive, setIsActive] = useState(false);
   const idleTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const topPhotoIndex = useRef(0);
@@ -57,6 +60,7 @@ export function useTimelineScroll({
     const topRow = findRow(rows, 'offset', newPosition + 1);
     position.set(newPosition);
     topPhotoIndex.current = topRow?.start ?? 0;
+    setSteppedPosition(Math.floor(newPosition / rowHeight) * rowHeight);
     setMonthTime(topRow?.month.startTime);
     onScrolledChange(contentOffset.y > rowHeight);
     setIsActive(newPosition >= 0);
@@ -64,5 +68,5 @@ export function useTimelineScroll({
     idleTimer.current = setTimeout(() => setIsActive(false), IDLE_DELAY_MS);
   }
 
-  return { position, monthTime, isActive, handleScroll, scrollToPosition };
+  return { position, steppedPosition, monthTime, isActive, handleScroll, scrollToPosition };
 }

@@ -7,10 +7,12 @@ import {
 import { getErrorCode, SmbError, type SmbErrorCode } from '../../lib/errors/smbError';
 import { readPhotoMetadata, type PhotoMetadata } from '../../lib/photos/photoFile';
 import type { ServiceContext } from '../context';
+import type { ThumbnailService } from '../thumbnails/thumbnailService';
 import { createRemoteSource } from './remoteSource';
 
 const BATCH_SIZE = 192;
 const READ_CONCURRENCY = 16;
+const IDLE_POLL_INTERVAL_MS = 200;
 /** Each event makes the timeline load its whole order again. */
 const MIN_EVENT_INTERVAL_MS = 3000;
 /** These say nothing about the file, which stays pending. */
@@ -24,7 +26,7 @@ export class MetadataIndexer {
   private isRunRequested = false;
   private isPaused = false;
 
-  constructor(private readonly context: ServiceContext) {}
+  constructor(private readonly context: ServiceContext & { thumbnails: ThumbnailService }) {}
 
   /** Resolves when no readable photo is pending, or on a pause. Joins a run in progress. */
   readPendingMetadata(): Promise<void> {
@@ -73,6 +75,13 @@ export class MetadataIndexer {
     if (hasUnreportedChanges) events.emit('photoMetadataChanged');
   }
 
+  /** The images that the user is waiting for come first. */
+  private async waitForThumbnails(): Promise<void> {
+    while (this.context.thumbnails.isRendering() && !this.isPaused) {
+      await new Promise((resolve) => setTimeout(resolve, IDLE_POLL_INTERVAL_MS));
+    }
+  }
+
   /** Resolves to whether it saved anything. */
   private async readBatch(
     batch: PendingPhoto[],
@@ -80,6 +89,7 @@ export class MetadataIndexer {
   ): Promise<boolean> {
     const results = new Map<number, PhotoMetadata | null>();
     const readPhoto = async ({ id, file }: PendingPhoto): Promise<void> => {
+      await this.waitForThumbnails();
       if (this.isPaused || unreachableShareIds.has(file.shareId)) return;
       const controller = new AbortController();
       this.requestControllers.add(controller);

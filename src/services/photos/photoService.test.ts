@@ -135,6 +135,17 @@ describe('metadata', () => {
     await waitUntil(() => hasFixtureDate(services.photos));
   });
 
+  it('waits while a thumbnail is being rendered', async () => {
+    const { photos, services, smb } = await createTest({ 'a.jpg': { content: await buildJpeg() } });
+    const isRendering = jest.spyOn(services.thumbnails, 'isRendering').mockReturnValue(true);
+    const completion = photos.readPendingMetadata();
+    await waitUntil(() => isRendering.mock.calls.length > 1);
+    expect(smb.requests).toEqual([]);
+    isRendering.mockRestore();
+    await completion;
+    expect(await hasFixtureDate(photos)).toBe(true);
+  });
+
   it('continues when a server that went offline returns', async () => {
     const { photos, server, services, serverId } = await createTest({
       'a.jpg': { content: await buildJpeg() },

@@ -68,6 +68,10 @@ export class RenderScheduler<Result> {
     });
   }
 
+  hasRunningJobs(): boolean {
+    return this.runningJobs.size > 0;
+  }
+
   /** During playback, earlier requests wait and the player's own run one at a time. */
   setPlaybackActive(isActive: boolean): void {
     this.batchNumber += 1;

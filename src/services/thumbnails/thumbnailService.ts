@@ -31,6 +31,7 @@ export interface ThumbnailService extends BackgroundService {
    * cannot be decoded, which is remembered. Rejects with an `SmbError`, which is not.
    */
   getImage(request: ImageRequest): Promise<CachedImage | null>;
+  isRendering(): boolean;
   getCacheByteCount(): Promise<number>;
   /** Also forgets remembered failures. Emits `thumbnailsCleared`. */
   clearCache(): Promise<void>;
@@ -102,6 +103,7 @@ export function createThumbnailService(
       );
     },
 
+    isRendering: () => scheduler.hasRunningJobs(),
     getCacheByteCount: () => cache.getByteCount(),
 
     async clearCache() {

@@ -12,11 +12,12 @@ function listModuleFiles(extension) {
   return runProgram('git', args).trim().split('\n');
 }
 
+/** The parser recovers from an error with an ERROR node, or by inserting an empty token. */
 function listSyntaxErrors(language, source) {
   return parse(language, source)
     .root()
-    .findAll({ rule: { kind: 'ERROR' } })
-    .map((node) => `line ${node.range().start.line + 1}: ${node.text()}`);
+    .findAll({ rule: { any: [{ kind: 'ERROR' }, { pattern: '$$NODE', regex: '^$' }] } })
+    .map((node) => `line ${node.range().start.line + 1}: ${node.kind()} ${node.text()}`);
 }
 
 describe.each([
@@ -28,9 +29,10 @@ describe.each([
     expect(listSyntaxErrors(language, source)).toEqual([]);
   });
 
-  it('detects an unbalanced bracket', () => {
-    expect(listSyntaxErrors(language, 'class Example { var size = max(1, 2 }}')).not.toEqual([]);
-  });
+  it.each(['class A {\n var size = f(1\n}\n', 'class A {\n var size = 1\n}}\n'])(
+    'detects the unbalanced bracket in %j',
+    (source) => expect(listSyntaxErrors(language, source)).not.toEqual([]),
+  );
 });
 
 it.each(listModuleFiles('podspec'))('parses %s', (file) => {

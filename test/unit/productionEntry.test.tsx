@@ -3,7 +3,7 @@ import { createElement } from 'react';
 import { AppRegistry, NativeModules } from 'react-native';
 import { TEST_LOGIN } from '../../dev/testLogin';
 import { addServerManually, pressButton, submitLogin } from '../support/connectFlow';
-import { openedDatabasePaths } from '../support/phone/nativeSqlite';
+import { nativeSqlite, openedDatabasePaths } from '../support/phone/nativeSqlite';
 import '../support/phone/nativeZeroconf';
 
 /** A request for any other method stays pending until it is cancelled. */
@@ -46,7 +46,7 @@ const nativeModules = {
   DeviceStorage: createAsyncModule('excludeFromBackup', 'getAvailableBytes'),
   VideoProbe: createAsyncModule(),
   ExpoLiveActivity: createAsyncModule(),
-  ExpoSQLite: jest.requireActual('../support/phone/nativeSqlite').nativeSqlite,
+  ExpoSQLite: nativeSqlite,
   ExpoSplashScreen: createAsyncModule('preventAutoHideAsync', 'hide'),
   ExpoScreenOrientation: createAsyncModule('lockAsync'),
   ExpoNetwork: Object.assign(new EventEmitter(), {

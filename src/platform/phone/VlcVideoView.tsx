@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { VLCPlayer, type VideoInfo } from 'react-native-vlc-media-player';
 import type { MediaInfo } from '../../lib/playback/types';
 import {
@@ -56,39 +56,42 @@ export function VlcVideoView(props: VideoEngineProps): ReactElement {
   }
 
   return (
-    <VLCPlayer
-      style={StyleSheet.absoluteFill}
-      // The library's `render` mutates `source`, which React Native freezes once it is sent. A new
-      // but deeply equal object is not sent again, so it does not restart the player.
-      source={{
-        uri: source.uri,
-        initType: DEFAULT_INIT_TYPE,
-        mediaOptions: getVlcMediaOptions(source),
-      }}
-      paused={isPaused}
-      rate={rate}
-      seek={getSeekProp(seekRequest)}
-      audioTrack={audioTrackId ?? VLC_IGNORED_TRACK_ID}
-      textTrack={getVlcSubtitleTrackId(subtitle)}
-      subtitleUri={subtitle?.type === 'sidecar' ? subtitle.uri : undefined}
-      onProgress={({ currentTime, duration }) =>
-        onEvent({
-          type: 'progress',
-          positionSec: currentTime / 1000,
-          durationSec: Math.max(0, duration) / 1000,
-        })
-      }
-      onLoad={(info) => onEvent({ type: 'mediaInfo', info: parseVideoInfo(info) })}
-      onPaused={handlePaused}
-      onPlaying={() => {
-        if (!isPaused) isPauseEchoDue.current = false;
-      }}
-      onEnd={() => onEvent({ type: 'ended' })}
-      onStopped={() => onEvent({ type: 'ended' })}
-      onError={({ title }) => {
-        // iOS also forwards VLC's dialogs, such as one for an audio codec, while the video plays on.
-        if (title === undefined) onEvent({ type: 'failed' });
-      }}
-    />
+    // On iOS, libVLC adds a tap recogniser to its parent view, which would cancel the app's taps.
+    <View collapsable={false} pointerEvents="none" style={StyleSheet.absoluteFill}>
+      <VLCPlayer
+        style={StyleSheet.absoluteFill}
+        // The library's `render` mutates `source`, which React Native freezes once it is sent. A new
+        // but deeply equal object is not sent again, so it does not restart the player.
+        source={{
+          uri: source.uri,
+          initType: DEFAULT_INIT_TYPE,
+          mediaOptions: getVlcMediaOptions(source),
+        }}
+        paused={isPaused}
+        rate={rate}
+        seek={getSeekProp(seekRequest)}
+        audioTrack={audioTrackId ?? VLC_IGNORED_TRACK_ID}
+        textTrack={getVlcSubtitleTrackId(subtitle)}
+        subtitleUri={subtitle?.type === 'sidecar' ? subtitle.uri : undefined}
+        onProgress={({ currentTime, duration }) =>
+          onEvent({
+            type: 'progress',
+            positionSec: currentTime / 1000,
+            durationSec: Math.max(0, duration) / 1000,
+          })
+        }
+        onLoad={(info) => onEvent({ type: 'mediaInfo', info: parseVideoInfo(info) })}
+        onPaused={handlePaused}
+        onPlaying={() => {
+          if (!isPaused) isPauseEchoDue.current = false;
+        }}
+        onEnd={() => onEvent({ type: 'ended' })}
+        onStopped={() => onEvent({ type: 'ended' })}
+        onError={({ title }) => {
+          // iOS also forwards VLC's dialogs, such as one for an audio codec, while the video plays on.
+          if (title === undefined) onEvent({ type: 'failed' });
+        }}
+      />
+    </View>
   );
 }

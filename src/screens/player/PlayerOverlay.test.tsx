@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { FILM_PATH } from '../../../test/support/fakePlaybackFixture';
@@ -12,6 +12,7 @@ import {
   startPlayer,
   waitForClose,
 } from '../../../test/support/playerScreen';
+import { navigationRef } from '../../navigation/navigationRef';
 
 beforeEach(() => setScreenReaderEnabled(true));
 
@@ -170,6 +171,14 @@ describe('menus', () => {
     pressControl('Subtitles');
     pressControl('German', 'radio');
     await waitFor(() => expect(queryEngine().subtitle).toEqual({ type: 'embedded', trackId: 3 }));
+  });
+
+  it('closes the menu, not the player, on Back', async () => {
+    await startPlayer();
+    pressControl('Audio');
+    act(() => navigationRef.goBack());
+    expect(screen.queryAllByRole('radio')).toHaveLength(0);
+    expect(screen.getByRole('slider')).toBeTruthy();
   });
 
   it('sets the speed', async () => {

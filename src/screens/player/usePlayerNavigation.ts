@@ -23,18 +23,21 @@ export function usePlayerNavigation(): PlayerNavigation {
   );
 }
 
-/** Plays the next video or closes at the end. Until then the control lock also holds Back. */
+/** Plays the next video or closes at the end. Until then the lock or a menu intercepts Back. */
 export function useEndOfVideo(): void {
   const { closePlayer, playVideo } = usePlayerNavigation();
   const controlsStore = useControlsStore();
-  const isLocked = useControlsState((state) => state.isLocked);
+  const holdsBack = useControlsState(({ isLocked, openMenu }) => isLocked || openMenu !== null);
   const hasEnded = usePlayerState(({ phase }) => phase === 'ended');
   const hasFailed = usePlayerState(({ phase }) => phase === 'failed');
   const followingVideo = usePlayerState(({ autoplaysNext, nextVideo }) =>
     autoplaysNext ? nextVideo : null,
   );
 
-  usePreventRemove(isLocked && !hasEnded && !hasFailed, () => showControls(controlsStore));
+  usePreventRemove(holdsBack && !hasEnded && !hasFailed, () => {
+    controlsStore.setState({ openMenu: null });
+    showControls(controlsStore);
+  });
 
   useEffect(() => {
     if (!hasEnded) return;

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
@@ -25,6 +25,11 @@ interface OverlayContentProps extends OverlayProps {
   children(progress: SharedValue<number>): ReactNode;
 }
 
+type Phase = 'initial' | 'mounted' | 'dismissing' | 'dismissed';
+
+/** iOS dismisses a modal asynchronously, and is the only platform that reports when it is done. */
+const PHASE_AFTER_TRANSITION: Phase = Platform.OS === 'ios' ? 'dismissing' : 'dismissed';
+
 /** The modal, scrim and transition that sheets and dialogs share. */
 export function Overlay({
   isOpen,
@@ -35,7 +40,7 @@ export function Overlay({
 }: OverlayContentProps): ReactElement | null {
   const styles = useStyles();
   const progress = useSharedValue(0);
-  const [phase, setPhase] = useState<'initial' | 'mounted' | 'dismissed'>('initial');
+  const [phase, setPhase] = useState<Phase>('initial');
   if (isOpen && phase !== 'mounted') setPhase('mounted');
 
   useEffect(() => {
@@ -44,7 +49,7 @@ export function Overlay({
       withTiming(isOpen ? 1 : 0, { duration: isOpen ? durationsMs.slow : durationsMs.fast }),
     );
     if (isOpen) return;
-    const timer = setTimeout(() => setPhase('dismissed'), durationsMs.fast);
+    const timer = setTimeout(() => setPhase(PHASE_AFTER_TRANSITION), durationsMs.fast);
     return () => clearTimeout(timer);
   }, [isOpen, phase, progress]);
 
@@ -55,14 +60,16 @@ export function Overlay({
 
   const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
 
-  if (phase !== 'mounted') return null;
+  if (phase === 'initial' || phase === 'dismissed') return null;
   return (
     <Modal
+      visible={phase === 'mounted'}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
+      onDismiss={() => setPhase((current) => (current === 'dismissing' ? 'dismissed' : current))}
     >
       <GestureHandlerRootView style={styles.root}>
         <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]} />

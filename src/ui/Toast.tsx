@@ -1,4 +1,4 @@
-import { Fragment, useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,8 +18,16 @@ interface Toast {
 
 const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
 
-// On iOS a native modal, such as the player, covers the root view.
-const ToastLayer = Platform.OS === 'ios' ? FullWindowOverlay : Fragment;
+/** On iOS a native modal, such as the player, covers the root view. */
+function ToastLayer({ children }: { children: ReactElement }): ReactElement {
+  if (Platform.OS !== 'ios') return children;
+  // By default the overlay confines VoiceOver to its own content.
+  return (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {children}
+    </FullWindowOverlay>
+  );
+}
 
 export function showToast(message: string, tone: Toast['tone'] = 'success'): void {
   useToastStore.setState({ toast: { message, tone } });

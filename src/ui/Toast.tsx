@@ -7,7 +7,15 @@ import { create } from 'zustand';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { createStylesHook } from './theme';
-import { durationsMs, FLOATING_SHADOW, GUTTER, MAX_READING_WIDTH, radii, spacing } from './tokens';
+import {
+  durationsMs,
+  FLOATING_SHADOW,
+  GUTTER,
+  MAX_READING_WIDTH,
+  radii,
+  spacing,
+  TOUCH_TARGET_SIZE,
+} from './tokens';
 
 const TOAST_DURATION_MS = { success: 2600, error: 5000 };
 
@@ -52,7 +60,7 @@ export function ToastHost(): ReactElement | null {
   const isError = toast.tone === 'error';
   return (
     <ToastLayer>
-      <View style={[styles.frame, { top: top + spacing.sm }]}>
+      <View style={[styles.frame, { top: top + TOUCH_TARGET_SIZE + spacing.md }]}>
         <Animated.View
           role="alert"
           entering={FadeInUp.duration(durationsMs.normal)}

@@ -8,12 +8,13 @@ import {
 import { selectShare } from '../../db/queries/servers';
 import type { CrawlRun } from '../../db/schema/crawlRuns';
 import { isInSubtree } from '../../lib/crawl/scope';
-import { SmbError } from '../../lib/errors/smbError';
+import { getErrorCode, SmbError } from '../../lib/errors/smbError';
 import type { SharePath } from '../../lib/media/types';
 import { LIST_PAGE_SIZE, type ListPage, type SmbEntry } from '../../platform/smb';
 import type { ServiceContext } from '../context';
 import { refreshLibrary, removeSubtree, removeUnseenEntries } from './indexMaintenance';
 import { IndexWriter } from './indexWriter';
+import { createPlayerStartGate } from './playerStartGate';
 import { TreeWalker, type WalkOptions, type WalkResult } from './treeWalker';
 
 /** A share with this many items that lists no file is more likely unmounted than emptied. */
@@ -56,7 +57,7 @@ async function indexTree(
 }
 
 /** Brings the index of `request.root` up to date. Nothing is removed unless the walk completes. */
-export async function runCrawl(context: ServiceContext, request: CrawlRequest): Promise<CrawlRun> {
+async function runCrawl(context: ServiceContext, request: CrawlRequest): Promise<CrawlRun> {
   const { adapters, database, servers } = context;
   const { root, signal, onPage } = request;
   const { shareId } = root;
@@ -69,6 +70,7 @@ export async function runCrawl(context: ServiceContext, request: CrawlRequest): 
   });
   const isFirstCrawl = (await selectShare(database, shareId))?.lastCrawlAt === null;
   const writer = new IndexWriter(context, { shareId, generation, isFirstCrawl });
+  const playerStartGate = createPlayerStartGate(context, signal);
 
   try {
     const { failedDirectories, aliasPaths, hasContent } = await indexTree(context, writer, {
@@ -78,9 +80,11 @@ export async function runCrawl(context: ServiceContext, request: CrawlRequest): 
       knownAliasPaths: run.aliasPaths,
       emitsPreviews: generation === 1,
       listPage: (path, cursor) =>
-        servers.runAtPath({ shareId, path }, (location) =>
-          adapters.smb.list(location, { cursor, signal, priority: 'background' }),
-        ),
+        servers
+          .runAtPath({ shareId, path }, (location) =>
+            adapters.smb.list(location, { cursor, signal, priority: 'background' }),
+          )
+          .finally(playerStartGate.waitUntilOpen),
     });
     const isEmpty = !hasContent && failedDirectories.length === 0 && !request.acceptsEmptyShare;
     if (
@@ -106,10 +110,22 @@ export async function runCrawl(context: ServiceContext, request: CrawlRequest): 
     if (writer.hasWrittenRows && !signal.aborted) await refreshLibrary(context);
     throw error;
   } finally {
+    playerStartGate.dispose();
     run.added = writer.addedCount;
     run.changed = writer.changedCount;
     await updateCrawlRun(database, run);
   }
+}
+
+/** Crawls again when an edit or a move of the server has replaced the session that it was using. */
+export async function runCrawlAcrossSessions(
+  context: ServiceContext,
+  request: CrawlRequest,
+): Promise<CrawlRun> {
+  return runCrawl(context, request).catch((error: unknown) => {
+    if (getErrorCode(error) !== 'cancelled' || request.signal.aborted) throw error;
+    return runCrawl(context, request);
+  });
 }
 
 /** Applies the current corrections to the stored entries below `root`, without the server. */

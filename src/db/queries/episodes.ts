@@ -3,7 +3,10 @@ import type { LibraryVideo } from '../../lib/library/types';
 import type { Queryable } from '../database';
 import { mediaItems, shows } from '../schema/mediaItems';
 import { playbackStates } from '../schema/playbackStates';
-import { isUnwatched, selectLibraryVideos, selectVideoPage } from './libraryVideos';
+import { jsonList } from './bulk';
+import { selectLibraryVideos } from './libraryVideoRows';
+import { isUnwatched, selectVideoPage } from './libraryVideos';
+import { renderStaticSql } from './staticSql';
 import { isPrimaryVersion } from './videos';
 
 const FIRST_ROW = { offset: 0, limit: 1 };
@@ -13,10 +16,10 @@ const RECENT_STATE_LIMIT = 1500;
 const isSpecial = sql`(${mediaItems.season} is 0)`;
 
 /** Text that sorts a show's episodes in viewing order, with the specials last. */
-const episodePosition = sql`printf(
+const episodePosition = renderStaticSql(sql`printf(
   '%d %05d %06d %10s %02d %d',
   ${isSpecial}, ${mediaItems.season}, ${mediaItems.episode}, ${mediaItems.airDate}, ${mediaItems.part}, ${mediaItems.id}
-)`;
+)`);
 
 function createShowId(showKey: string): SQL {
   return sql`(select ${shows.id} from ${shows} where ${shows.showKey} = ${showKey})`;
@@ -135,6 +138,9 @@ export async function selectNextEpisodes(
     from watched_show join ${shows} using (id) order by watched_at desc
   `);
   const episodeIds = rows.flatMap(([episodeId]) => episodeId ?? []);
-  const episodes = await selectLibraryVideos(database, inArray(mediaItems.id, episodeIds));
+  const episodes = await selectLibraryVideos(
+    database,
+    inArray(mediaItems.id, jsonList(episodeIds)),
+  );
   return rows.flatMap(([, showKey]) => episodes.filter(({ video }) => video.showKey === showKey));
 }

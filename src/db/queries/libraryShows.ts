@@ -1,9 +1,11 @@
-import { and, asc, count, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { LibraryFilter, LibraryShow, LibrarySort, PageRange } from '../../lib/library/types';
 import type { Queryable } from '../database';
 import { fileEntries } from '../schema/fileEntries';
 import { mediaItems, shows } from '../schema/mediaItems';
+import { jsonList } from './bulk';
 import { isDownloaded, isUnwatched } from './libraryVideos';
+import { countRows, selectPageIds } from './pages';
 import { isPrimaryVersion } from './videos';
 
 const isEpisodeOfShow = and(eq(mediaItems.showId, shows.id), isPrimaryVersion);
@@ -26,19 +28,14 @@ export const SHOW_ORDER_BY_SORT: Record<LibrarySort, SQL[]> = {
 };
 
 /** `condition` and `order` refer to `shows` only. */
-export function selectShowPage(
+export async function selectShowPage(
   database: Queryable,
   condition: SQL | undefined,
   order: SQL[],
-  { offset, limit }: PageRange,
+  range: PageRange,
 ): Promise<LibraryShow[]> {
-  const pageIds = database
-    .select({ id: shows.id })
-    .from(shows)
-    .where(condition)
-    .orderBy(...order)
-    .limit(limit)
-    .offset(offset);
+  const pageIds = await selectPageIds(database, shows, condition, order, range);
+  if (pageIds.length === 0) return [];
   return database
     .select({
       showKey: shows.showKey,
@@ -56,7 +53,7 @@ export function selectShowPage(
     .from(shows)
     .crossJoin(mediaItems)
     .leftJoin(fileEntries, eq(fileEntries.id, mediaItems.fileId))
-    .where(and(inArray(shows.id, pageIds), isEpisodeOfShow))
+    .where(and(inArray(shows.id, jsonList(pageIds)), isEpisodeOfShow))
     .groupBy(shows.id)
     .orderBy(...order);
 }
@@ -72,7 +69,6 @@ export async function selectShow(
   return show ?? null;
 }
 
-export async function countShows(database: Queryable, condition: SQL | undefined): Promise<number> {
-  const [row] = await database.select({ rowCount: count() }).from(shows).where(condition);
-  return row?.rowCount ?? 0;
+export function countShows(database: Queryable, condition: SQL | undefined): Promise<number> {
+  return countRows(database, shows, condition);
 }

@@ -1,4 +1,4 @@
-import { and, asc, count, desc, eq, gt, inArray, isNotNull, lt, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, inArray, isNotNull, lt, sql, type SQL } from 'drizzle-orm';
 import type {
   LibraryFilter,
   LibrarySort,
@@ -13,16 +13,20 @@ import { downloads } from '../schema/downloads';
 import { fileEntries } from '../schema/fileEntries';
 import { mediaItems, shows } from '../schema/mediaItems';
 import { playbackStates } from '../schema/playbackStates';
+import { jsonList } from './bulk';
+import { selectLibraryVideos } from './libraryVideoRows';
+import { countRows, selectPageIds } from './pages';
+import { renderStaticSql } from './staticSql';
 import { isPrimaryVersion, videoColumns } from './videos';
 
-export const isUnwatched = sql`not exists (
+export const isUnwatched = renderStaticSql(sql`not exists (
   select 1 from ${playbackStates}
   where ${playbackStates.contentKey} = ${mediaItems.contentKey} and ${playbackStates.finished}
-)`;
+)`);
 
-export const isDownloaded = sql`${mediaItems.contentKey} in (
+export const isDownloaded = renderStaticSql(sql`${mediaItems.contentKey} in (
   select ${downloads.contentKey} from ${downloads} where ${downloads.state} = 'done'
-)`;
+)`);
 
 const isInProgress = and(
   eq(playbackStates.finished, false),
@@ -47,24 +51,6 @@ export function createVideoCondition(type: VideoType, filter: LibraryFilter): SQ
   return and(eq(mediaItems.type, type), isPrimaryVersion, CONDITION_BY_FILTER[filter]);
 }
 
-/** `condition` and `order` may refer to `mediaItems`, `fileEntries`, `shows` and `playbackStates`. */
-export async function selectLibraryVideos(
-  database: Queryable,
-  condition: SQL | undefined,
-  order: SQL[] = [],
-): Promise<LibraryVideo[]> {
-  const { positionSec, durationSec, finished } = playbackStates;
-  const rows = await database
-    .select({ ...videoColumns, progress: { positionSec, durationSec, finished } })
-    .from(mediaItems)
-    .leftJoin(fileEntries, eq(fileEntries.id, mediaItems.fileId))
-    .leftJoin(shows, eq(shows.id, mediaItems.showId))
-    .leftJoin(playbackStates, eq(playbackStates.contentKey, mediaItems.contentKey))
-    .where(condition)
-    .orderBy(...order);
-  return rows.map(({ progress, ...video }) => ({ video, progress }));
-}
-
 export async function selectLibraryVideo(
   database: Queryable,
   contentKey: string,
@@ -81,26 +67,15 @@ export async function selectVideoPage(
   database: Queryable,
   condition: SQL | undefined,
   order: SQL[],
-  { offset, limit }: PageRange,
+  range: PageRange,
 ): Promise<LibraryVideo[]> {
-  const rows = await database
-    .select({ id: mediaItems.id })
-    .from(mediaItems)
-    .where(condition)
-    .orderBy(...order)
-    .limit(limit)
-    .offset(offset);
-  if (rows.length === 0) return [];
-  const pageIds = rows.map(({ id }) => id);
-  return selectLibraryVideos(database, inArray(mediaItems.id, pageIds), order);
+  const pageIds = await selectPageIds(database, mediaItems, condition, order, range);
+  if (pageIds.length === 0) return [];
+  return selectLibraryVideos(database, inArray(mediaItems.id, jsonList(pageIds)), order);
 }
 
-export async function countVideos(
-  database: Queryable,
-  condition: SQL | undefined,
-): Promise<number> {
-  const [row] = await database.select({ rowCount: count() }).from(mediaItems).where(condition);
-  return row?.rowCount ?? 0;
+export function countVideos(database: Queryable, condition: SQL | undefined): Promise<number> {
+  return countRows(database, mediaItems, condition);
 }
 
 /** The most recently played comes first. `condition` may refer to `mediaItems`. */
@@ -120,7 +95,8 @@ export function selectVideosInProgress(
         eq(mediaItems.contentKey, playbackStates.contentKey),
         isPrimaryVersion,
         isInProgress,
-        condition,
+        // The unary plus keeps the join on the `contentKey` index, whatever `condition` refers to.
+        sql`+(${condition})`.if(condition),
       ),
     )
     .orderBy(order)

@@ -1,4 +1,4 @@
-import { and, count, desc, eq, inArray, or, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, or, sql, type Column, type SQL } from 'drizzle-orm';
 import type { PageRange } from '../../lib/library/types';
 import type { VideoType } from '../../lib/media/types';
 import type { SearchGroup, SearchMatch } from '../../lib/search/types';
@@ -8,6 +8,7 @@ import type { Queryable } from '../database';
 import { fileEntries } from '../schema/fileEntries';
 import { mediaItems, shows } from '../schema/mediaItems';
 import { photos } from '../schema/photos';
+import { jsonList } from './bulk';
 import { countShows, selectShowPage, SHOW_ORDER_BY_SORT } from './libraryShows';
 import {
   countVideos,
@@ -15,39 +16,48 @@ import {
   selectVideoPage,
   VIDEO_ORDER_BY_SORT,
 } from './libraryVideos';
+import { countRows, selectPageIds } from './pages';
 import { remoteFileColumns } from './remoteFiles';
 
 const TYPO_CANDIDATE_LIMIT = 20;
 
-/** `words` are normalised search text; a match contains each of them, in any order. */
-interface GroupQueries {
-  selectMatches(database: Queryable, words: string[], range: PageRange): Promise<SearchMatch[]>;
-  countMatches(database: Queryable, words: string[]): Promise<number>;
+const VIDEO_TYPE_BY_GROUP = {
+  movies: 'movie',
+  episodes: 'episode',
+  homeVideos: 'homeVideo',
+} as const;
+
+/** The queries for the items of one group that contain each of some words, in any order. */
+interface GroupSearch {
+  selectMatches(range: PageRange): Promise<SearchMatch[]>;
+  countMatches(): Promise<number>;
 }
 
-// GLOB scans faster than `instr`, and normalised text holds none of its special characters.
-function containsWord(column: Column, word: string): SQL {
-  return sql`${column} glob ${`*${word}*`}`;
+/**
+ * The column is unqualified, so that one condition serves `mediaItems`, `shows` and `photos`.
+ * GLOB scans faster than `instr`, and normalised text holds none of its special characters.
+ */
+function containsWord(word: string): SQL {
+  return sql`searchText glob ${sql.param(`*${word}*`)}`;
 }
 
-function containsWords(column: Column, words: string[]): SQL | undefined {
-  return and(...words.map((word) => containsWord(column, word)));
+/** SQLite tests conditions in order, and a longer word rejects more rows. */
+function sortLongestFirst(words: string[]): string[] {
+  return [...new Set(words)].sort((left, right) => right.length - left.length);
 }
 
-function containsWordsWithTypos(column: Column, words: string[]): SQL | undefined {
-  const conditions = words.map((word) => {
-    const patterns = createTypoPatterns(word);
-    if (!patterns) return containsWord(column, word);
-    return or(
-      ...patterns.map(({ fragment, variants }) =>
-        and(
-          containsWord(column, fragment),
-          or(...variants.map((variant) => containsWord(column, variant))),
-        ),
-      ),
-    );
-  });
-  return and(...conditions);
+function containsWords(words: string[]): SQL | undefined {
+  return and(...sortLongestFirst(words).map(containsWord));
+}
+
+function containsWordWithTypo(word: string): SQL | undefined {
+  const patterns = createTypoPatterns(word);
+  if (!patterns) return containsWord(word);
+  return or(
+    ...patterns.map(({ fragment, variants }) =>
+      and(containsWord(fragment), or(...variants.map(containsWord))),
+    ),
+  );
 }
 
 /** Sorts first the title that equals the query, then the titles that start with it. */
@@ -57,86 +67,91 @@ function createPrefixOrder(sortTitle: Column, words: string[]): SQL[] {
 }
 
 /** A video also matches by the file name of a version other than its primary one. */
-function createVideoMatchCondition(type: VideoType, words: string[]): SQL | undefined {
-  const isMatch = containsWords(mediaItems.searchText, words);
-  const idsOfOtherMatches = sql`(
-    select primary_version.id
-    from ${mediaItems} cross join ${mediaItems} as primary_version using (contentKey)
-    where ${and(eq(mediaItems.type, type), eq(mediaItems.isPrimary, false), isMatch)}
-  )`;
-  return and(
-    createVideoCondition(type, 'all'),
-    or(isMatch, sql`+${mediaItems.id} in ${idsOfOtherMatches}`),
-  );
+async function createVideoMatchCondition(
+  database: Queryable,
+  type: VideoType,
+  words: string[],
+): Promise<SQL | undefined> {
+  const isMatch = containsWords(words);
+  const rows = await database.values<[number]>(sql`
+    select id from ${mediaItems} where contentKey in (
+      select contentKey from ${mediaItems} where type = ${type} and isPrimary = 0 and ${isMatch}
+    )
+  `);
+  // The ID test slows the scan by a third, so it is left out when the list is empty.
+  const hasOtherMatch = sql`+${mediaItems.id} in ${jsonList(rows.flat())}`.if(rows.length > 0);
+  return and(createVideoCondition(type, 'all'), or(isMatch, hasOtherMatch));
 }
 
-function createVideoQueries(type: VideoType): GroupQueries {
+async function createVideoSearch(
+  database: Queryable,
+  type: VideoType,
+  words: string[],
+): Promise<GroupSearch> {
+  const condition = await createVideoMatchCondition(database, type, words);
+  // Episodes and home videos can be numerous; in index order their scan ends with the page.
+  const prefixOrder = type === 'movie' ? createPrefixOrder(mediaItems.sortTitle, words) : [];
+  const order = [...prefixOrder, ...VIDEO_ORDER_BY_SORT.title];
   return {
-    countMatches: (database, words) =>
-      countVideos(database, createVideoMatchCondition(type, words)),
-    selectMatches(database, words, range) {
-      // Episodes and home videos can be numerous; in index order their scan ends with the page.
-      const prefixOrder = type === 'movie' ? createPrefixOrder(mediaItems.sortTitle, words) : [];
-      const order = [...prefixOrder, ...VIDEO_ORDER_BY_SORT.title];
-      return selectVideoPage(database, createVideoMatchCondition(type, words), order, range);
+    countMatches: () => countVideos(database, condition),
+    selectMatches: (range) => selectVideoPage(database, condition, order, range),
+  };
+}
+
+function createShowSearch(database: Queryable, words: string[]): GroupSearch {
+  const condition = containsWords(words);
+  const order = [...createPrefixOrder(shows.sortTitle, words), ...SHOW_ORDER_BY_SORT.title];
+  return {
+    countMatches: () => countShows(database, condition),
+    selectMatches: (range) => selectShowPage(database, condition, order, range),
+  };
+}
+
+function createPhotoSearch(database: Queryable, words: string[]): GroupSearch {
+  const condition = containsWords(words);
+  const order = [desc(photos.sortTime)];
+  return {
+    countMatches: () => countRows(database, photos, condition),
+    async selectMatches(range) {
+      const pageIds = await selectPageIds(database, photos, condition, order, range);
+      if (pageIds.length === 0) return [];
+      return database
+        .select({ photo: remoteFileColumns })
+        .from(photos)
+        .innerJoin(fileEntries, eq(fileEntries.id, photos.fileId))
+        .where(inArray(photos.id, jsonList(pageIds)))
+        .orderBy(...order);
     },
   };
 }
 
-const showQueries: GroupQueries = {
-  countMatches: (database, words) => countShows(database, containsWords(shows.searchText, words)),
-  selectMatches(database, words, range) {
-    const order = [...createPrefixOrder(shows.sortTitle, words), ...SHOW_ORDER_BY_SORT.title];
-    return selectShowPage(database, containsWords(shows.searchText, words), order, range);
-  },
-};
+/** `words` are normalised search text. */
+export async function createGroupSearch(
+  database: Queryable,
+  group: SearchGroup,
+  words: string[],
+): Promise<GroupSearch> {
+  if (group === 'shows') return createShowSearch(database, words);
+  if (group === 'photos') return createPhotoSearch(database, words);
+  return createVideoSearch(database, VIDEO_TYPE_BY_GROUP[group], words);
+}
 
-const photoQueries: GroupQueries = {
-  async countMatches(database, words) {
-    const [row] = await database
-      .select({ rowCount: count() })
-      .from(photos)
-      .where(containsWords(photos.searchText, words));
-    return row?.rowCount ?? 0;
-  },
-  selectMatches(database, words, { offset, limit }) {
-    const order = desc(photos.sortTime);
-    const pageIds = database
-      .select({ id: photos.id })
-      .from(photos)
-      .where(containsWords(photos.searchText, words))
-      .orderBy(order)
-      .limit(limit)
-      .offset(offset);
-    return database
-      .select({ photo: remoteFileColumns })
-      .from(photos)
-      .innerJoin(fileEntries, eq(fileEntries.id, photos.fileId))
-      .where(inArray(photos.id, pageIds))
-      .orderBy(order);
-  },
-};
+/** Matches the search texts that contain each of `words` with up to one typo. */
+export function createTypoCondition(words: string[]): SQL | undefined {
+  return and(...sortLongestFirst(words).map(containsWordWithTypo));
+}
 
-export const QUERIES_BY_GROUP: Record<SearchGroup, GroupQueries> = {
-  movies: createVideoQueries('movie'),
-  shows: showQueries,
-  episodes: createVideoQueries('episode'),
-  homeVideos: createVideoQueries('homeVideo'),
-  photos: photoQueries,
-};
-
-/** The search texts of the titles in `group` that match `words` with up to one typo each. */
+/** The search texts of the first few titles in `group` that satisfy `typoCondition`. */
 export async function selectSimilarTitles(
   database: Queryable,
   group: VideoType | 'show',
-  words: string[],
+  typoCondition: SQL | undefined,
 ): Promise<string[]> {
   const table = group === 'show' ? shows : mediaItems;
   const isInGroup = group === 'show' ? undefined : createVideoCondition(group, 'all');
-  const rows = await database
-    .select({ searchText: table.searchText })
-    .from(table)
-    .where(and(isInGroup, containsWordsWithTypos(table.searchText, words)))
-    .limit(TYPO_CANDIDATE_LIMIT);
-  return rows.map(({ searchText }) => searchText);
+  const rows = await database.values<[string]>(sql`
+    select searchText from ${table}
+    where ${and(isInGroup, typoCondition)} limit ${TYPO_CANDIDATE_LIMIT}
+  `);
+  return rows.flat();
 }

@@ -72,7 +72,7 @@ export function correctWords(words: string[], titles: string[]): string[] | null
   });
   const spellingsByWord = words.map((word) => [
     { word, cost: 0 },
-    ...listSpellings(word, vocabulary),
+    ...(titles.every((title) => title.includes(word)) ? [] : listSpellings(word, vocabulary)),
   ]);
 
   let best: { words: string[]; cost: number } | null = null;

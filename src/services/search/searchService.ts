@@ -1,4 +1,8 @@
-import { QUERIES_BY_GROUP, selectSimilarTitles } from '../../db/queries/search';
+import {
+  createGroupSearch,
+  createTypoCondition,
+  selectSimilarTitles,
+} from '../../db/queries/search';
 import type { PageRange } from '../../lib/library/types';
 import { getStem } from '../../lib/media/paths';
 import { rankByTitle } from '../../lib/search/ranking';
@@ -44,23 +48,12 @@ function getMatchTitle(match: SearchMatch): string {
 }
 
 export function createSearchService({ database }: ServiceContext): SearchService {
-  async function listRankedMatches(
-    words: string[],
-    group: SearchGroup,
-    range: PageRange,
-  ): Promise<SearchMatch[]> {
-    if (words.length === 0) return [];
-    const matches = await QUERIES_BY_GROUP[group].selectMatches(database, words, range);
-    return rankByTitle(matches, words, getMatchTitle);
-  }
-
   async function searchGroup(words: string[], group: SearchGroup): Promise<SearchGroupResult> {
-    const matches = await listRankedMatches(words, group, PREVIEW_RANGE);
+    const search = await createGroupSearch(database, group, words);
+    const matches = await search.selectMatches(PREVIEW_RANGE);
     const isComplete = matches.length < PREVIEW_RANGE.limit;
-    const totalCount = isComplete
-      ? matches.length
-      : await QUERIES_BY_GROUP[group].countMatches(database, words);
-    return { group, totalCount, matches };
+    const totalCount = isComplete ? matches.length : await search.countMatches();
+    return { group, totalCount, matches: rankByTitle(matches, words, getMatchTitle) };
   }
 
   async function searchGroups(
@@ -73,9 +66,10 @@ export function createSearchService({ database }: ServiceContext): SearchService
 
   async function findCorrection(words: string[]): Promise<string[] | null> {
     if (words.length > MAX_CORRECTED_WORD_COUNT || !words.some(createTypoPatterns)) return null;
+    const typoCondition = createTypoCondition(words);
     for (const tier of TYPO_SEARCH_TIERS) {
       const titles = await Promise.all(
-        tier.map((group) => selectSimilarTitles(database, group, words)),
+        tier.map((group) => selectSimilarTitles(database, group, typoCondition)),
       );
       const correctedWords = correctWords(words, titles.flat());
       if (correctedWords) return correctedWords;
@@ -84,10 +78,16 @@ export function createSearchService({ database }: ServiceContext): SearchService
   }
 
   return {
-    listMatches: async (query, group, range) => listRankedMatches(parseQuery(query), group, range),
+    async listMatches(query, group, range) {
+      const words = parseQuery(query);
+      if (words.length === 0) return [];
+      const search = await createGroupSearch(database, group, words);
+      return rankByTitle(await search.selectMatches(range), words, getMatchTitle);
+    },
 
     async searchLibrary(query) {
       const words = parseQuery(query);
+      if (words.length === 0) return { correctedQuery: null, groups: [] };
       const groups = await searchGroups(words, SEARCH_GROUPS);
       const correctedWords = groups.length === 0 ? await findCorrection(words) : null;
       if (!correctedWords) return { correctedQuery: null, groups };

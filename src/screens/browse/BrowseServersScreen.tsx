@@ -7,7 +7,7 @@ import { Section } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListRow } from '../../ui/ListRow';
 import { Screen, ScreenColumn, ScreenHeader } from '../../ui/Screen';
-import { StatusLabel } from '../settings/StatusLabel';
+import { StatusLabel } from '../shared/servers/StatusLabel';
 
 export function BrowseServersScreen({
   navigation,

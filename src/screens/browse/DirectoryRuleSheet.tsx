@@ -3,22 +3,8 @@ import { getFileName } from '../../lib/media/paths';
 import type { DirectoryRule, SharePath } from '../../lib/media/types';
 import { useDirectoryRules, useSetDirectoryRule } from '../../state/crawl';
 import { ActionSheet, type SheetAction } from '../../ui/ActionSheet';
-import type { IconName } from '../../ui/Icon';
 import type { OverlayProps } from '../../ui/Overlay';
-
-export const RULE_APPEARANCE: Record<
-  DirectoryRule,
-  { label: string; status: string; icon: IconName }
-> = {
-  movies: { label: 'Treat as Movies', status: 'Treated as Movies', icon: 'film-outline' },
-  tv: { label: 'Treat as TV', status: 'Treated as TV', icon: 'tv-outline' },
-  homeVideos: {
-    label: 'Treat as Home Videos',
-    status: 'Treated as Home Videos',
-    icon: 'videocam-outline',
-  },
-  excluded: { label: 'Exclude from library', status: 'Excluded', icon: 'eye-off-outline' },
-};
+import { RULE_APPEARANCE } from '../shared/servers/ruleAppearance';
 
 /** Returns the function that finds the correction made on a path of the share. */
 export function useRuleLookup(shareId: number): (path: string) => DirectoryRule | undefined {

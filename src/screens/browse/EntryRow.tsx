@@ -13,7 +13,7 @@ import { Text } from '../../ui/Text';
 import { useColorSchemeName } from '../../ui/theme';
 import { GUTTER, spacing, TOUCH_TARGET_SIZE, type ColorScheme } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
-import { RULE_APPEARANCE } from './DirectoryRuleSheet';
+import { RULE_APPEARANCE } from '../shared/servers/ruleAppearance';
 
 const ICON_TILE_SIZE = 38;
 const ICON_TILE_RADIUS = 10;

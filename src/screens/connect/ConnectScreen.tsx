@@ -7,8 +7,8 @@ import { useAddServer, useLogIn, type VerifiedLogin } from '../../state/servers'
 import { useServices } from '../../state/services';
 import { haptics } from '../../ui/haptics';
 import { Screen, ScreenColumn, ScreenHeader } from '../../ui/Screen';
+import { ServerSummary } from '../shared/servers/ServerSummary';
 import { LoginForm } from './LoginForm';
-import { ServerSummary } from './ServerSummary';
 import { SharePicker } from './SharePicker';
 
 type ConnectScreenProps = RootScreenProps<'Connect'>;

@@ -5,11 +5,11 @@ import { useServers } from '../../state/servers';
 import { ScreenHeader } from '../../ui/Screen';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { GUTTER, MAX_READING_WIDTH, spacing } from '../../ui/tokens';
-import { ServerNotice } from '../shared/items/ServerNotice';
+import { ServerNotice } from '../shared/servers/ServerNotice';
+import { ShareNotices } from '../shared/servers/ShareNotices';
 import { CrawlBanner } from './CrawlBanner';
 import { PlayShelf } from './LibraryShelves';
 import type { LibraryTab } from './sections';
-import { ShareNotices } from './ShareNotices';
 
 const TABS = [
   { value: 'movies', label: 'Movies' },

@@ -9,7 +9,7 @@ import { useFileVideo } from '../../state/photoViewer';
 import { Text } from '../../ui/Text';
 import { mediaColors, radii, spacing, TOUCH_TARGET_SIZE } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
-import { LivePhotoIcon } from '../photos/LivePhotoIcon';
+import { LivePhotoIcon } from '../shared/photos/LivePhotoIcon';
 
 interface BadgeProps {
   text: string;

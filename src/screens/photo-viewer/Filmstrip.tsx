@@ -16,7 +16,7 @@ import { haptics } from '../../ui/haptics';
 import { Icon } from '../../ui/Icon';
 import { durationsMs, mediaColors, spacing, TOUCH_TARGET_SIZE } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
-import { PhotoThumbnail } from '../photos/PhotoThumbnail';
+import { PhotoThumbnail } from '../shared/photos/PhotoThumbnail';
 import { VideoFrame } from './VideoFrame';
 
 const CELL_WIDTH = TOUCH_TARGET_SIZE;

@@ -12,8 +12,8 @@ import { Text } from '../../ui/Text';
 import { createStylesHook } from '../../ui/theme';
 import { mediaColors, radii, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
-import { LivePhotoIcon } from './LivePhotoIcon';
-import { PhotoThumbnail } from './PhotoThumbnail';
+import { LivePhotoIcon } from '../shared/photos/LivePhotoIcon';
+import { PhotoThumbnail } from '../shared/photos/PhotoThumbnail';
 
 export const TILE_GAP = 2;
 

@@ -9,10 +9,10 @@ import { Section } from '../../ui/Card';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { ListRow } from '../../ui/ListRow';
 import { Screen, ScreenColumn, ScreenHeader } from '../../ui/Screen';
-import { ServerSummary } from '../connect/ServerSummary';
-import { ServerNotice } from '../shared/items/ServerNotice';
+import { ServerNotice } from '../shared/servers/ServerNotice';
+import { ServerSummary } from '../shared/servers/ServerSummary';
+import { StatusLabel } from '../shared/servers/StatusLabel';
 import { ShareSection } from './ShareSection';
-import { StatusLabel } from './StatusLabel';
 
 export function ServerDetailScreen({
   navigation,

@@ -6,7 +6,7 @@ import { SERVER_STATUS_LABELS } from '../../lib/servers/statusText';
 import { useServers } from '../../state/servers';
 import { Section } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
-import { StatusLabel } from './StatusLabel';
+import { StatusLabel } from '../shared/servers/StatusLabel';
 
 export function ServersSection(): ReactElement {
   const navigation = useNavigation();

@@ -14,8 +14,8 @@ import { Section } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
 import { ListRow } from '../../ui/ListRow';
 import { spacing } from '../../ui/tokens';
-import { RULE_APPEARANCE } from '../browse/DirectoryRuleSheet';
-import { ShareNotices } from '../library/ShareNotices';
+import { RULE_APPEARANCE } from '../shared/servers/ruleAppearance';
+import { ShareNotices } from '../shared/servers/ShareNotices';
 
 function formatChanges({ added, changed, removed }: CrawlResult): string {
   const changes = Object.entries({ added, changed, removed }).map(

@@ -13,7 +13,7 @@ import { Text } from '../../../ui/Text';
 import { createStylesHook } from '../../../ui/theme';
 import { GUTTER, radii, spacing } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/Touchable';
-import { ServerNotice } from '../items/ServerNotice';
+import { ServerNotice } from '../servers/ServerNotice';
 
 const CONTROL_HEIGHT = 50;
 /** Darkens the part of the pill that is still to watch. */

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import type { Share } from '../../db/schema/servers';
-import { getErrorText } from '../../lib/errors/errorText';
-import { formatCount } from '../../lib/format/units';
-import { useConfirmEmptyShare, useCrawlAllShares, useLastCrawlResult } from '../../state/crawl';
-import { ConfirmDialog } from '../../ui/ConfirmDialog';
-import { Notice } from '../../ui/Notice';
+import type { Share } from '../../../db/schema/servers';
+import { getErrorText } from '../../../lib/errors/errorText';
+import { formatCount } from '../../../lib/format/units';
+import { useConfirmEmptyShare, useCrawlAllShares, useLastCrawlResult } from '../../../state/crawl';
+import { ConfirmDialog } from '../../../ui/ConfirmDialog';
+import { Notice } from '../../../ui/Notice';
 import { SkippedDirectoriesSheet } from './SkippedDirectoriesSheet';
 
 function EmptyShareNotice({ share }: { share: Share }): ReactElement {

@@ -1,11 +1,11 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getErrorCode } from '../../lib/errors/smbError';
-import type { RemoteFile } from '../../lib/media/types';
-import { useCellThumbnail } from '../../state/photos';
-import { Icon } from '../../ui/Icon';
-import { durationsMs } from '../../ui/tokens';
+import { getErrorCode } from '../../../lib/errors/smbError';
+import type { RemoteFile } from '../../../lib/media/types';
+import { useCellThumbnail } from '../../../state/photos';
+import { Icon } from '../../../ui/Icon';
+import { durationsMs } from '../../../ui/tokens';
 
 interface PhotoThumbnailProps {
   file: RemoteFile;

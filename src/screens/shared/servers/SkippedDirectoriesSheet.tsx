@@ -1,16 +1,16 @@
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Share } from '../../db/schema/servers';
-import { getErrorText } from '../../lib/errors/errorText';
-import { formatCount } from '../../lib/format/units';
-import type { CrawlResult } from '../../services/crawl/crawlService';
-import { useSetDirectoryRule } from '../../state/crawl';
-import { Button } from '../../ui/Button';
-import { Divider } from '../../ui/Card';
-import type { OverlayProps } from '../../ui/Overlay';
-import { Sheet } from '../../ui/Sheet';
-import { Text } from '../../ui/Text';
-import { spacing } from '../../ui/tokens';
+import type { Share } from '../../../db/schema/servers';
+import { getErrorText } from '../../../lib/errors/errorText';
+import { formatCount } from '../../../lib/format/units';
+import type { CrawlResult } from '../../../services/crawl/crawlService';
+import { useSetDirectoryRule } from '../../../state/crawl';
+import { Button } from '../../../ui/Button';
+import { Divider } from '../../../ui/Card';
+import type { OverlayProps } from '../../../ui/Overlay';
+import { Sheet } from '../../../ui/Sheet';
+import { Text } from '../../../ui/Text';
+import { spacing } from '../../../ui/tokens';
 
 type Failure = CrawlResult['failedDirectories'][number];
 

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconTile } from '../../ui/IconTile';
-import { Text } from '../../ui/Text';
-import { spacing } from '../../ui/tokens';
+import { IconTile } from '../../../ui/IconTile';
+import { Text } from '../../../ui/Text';
+import { spacing } from '../../../ui/tokens';
 
 interface ServerSummaryProps {
   name: string;

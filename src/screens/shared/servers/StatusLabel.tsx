@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Server } from '../../db/schema/servers';
-import { SERVER_STATUS_LABELS } from '../../lib/servers/statusText';
-import { Text } from '../../ui/Text';
-import { useColors } from '../../ui/theme';
-import { radii, type ColorName } from '../../ui/tokens';
+import type { Server } from '../../../db/schema/servers';
+import { SERVER_STATUS_LABELS } from '../../../lib/servers/statusText';
+import { Text } from '../../../ui/Text';
+import { useColors } from '../../../ui/theme';
+import { radii, type ColorName } from '../../../ui/tokens';
 
 const DOT_COLORS: Record<Server['status'], ColorName> = {
   online: 'success',

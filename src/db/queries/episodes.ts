@@ -15,10 +15,11 @@ const RECENT_STATE_LIMIT = 1500;
 
 const isSpecial = sql`(${mediaItems.season} is 0)`;
 
-/** Text that sorts a show's episodes in viewing order, with the specials last. */
+/** Text that sorts a show's episodes in viewing order, with the specials last. Unnumbered ones sort by title. */
 const episodePosition = renderStaticSql(sql`printf(
-  '%d %05d %06d %10s %02d %d',
-  ${isSpecial}, ${mediaItems.season}, ${mediaItems.episode}, ${mediaItems.airDate}, ${mediaItems.part}, ${mediaItems.id}
+  '%d %05d %06d %10s %02d %s  %d',
+  ${isSpecial}, ${mediaItems.season}, ${mediaItems.episode}, ${mediaItems.airDate}, ${mediaItems.part},
+  ${mediaItems.sortTitle}, ${mediaItems.id}
 )`);
 
 function createShowId(showKey: string): SQL {
@@ -124,18 +125,18 @@ export async function selectNextEpisodes(
   database: Queryable,
   showLimit: number,
 ): Promise<LibraryVideo[]> {
+  // Unlike GROUP BY, DISTINCT streams in recency order and stops at `showLimit`. The cross joins keep that order.
   const rows = await database.values<[number | null, string]>(sql`
     with recent_state as (
-      select * from ${playbackStates} where ${playbackStates.finished}
+      select contentKey from ${playbackStates} where ${playbackStates.finished}
       order by ${playbackStates.updatedAt} desc limit ${RECENT_STATE_LIMIT}
     ), watched_show as materialized (
-      select ${mediaItems.showId} as id, max(recent_state.updatedAt) as watched_at
+      select distinct ${mediaItems.showId} as id
       from recent_state cross join ${mediaItems} using (contentKey)
-      where ${mediaItems.showId} is not null
-      group by ${mediaItems.showId} order by watched_at desc limit ${showLimit}
+      where ${mediaItems.showId} is not null limit ${showLimit}
     )
     select ${createNextEpisodeId(sql`watched_show.id`)}, ${shows.showKey}
-    from watched_show join ${shows} using (id) order by watched_at desc
+    from watched_show cross join ${shows} using (id)
   `);
   const episodeIds = rows.flatMap(([episodeId]) => episodeId ?? []);
   const episodes = await selectLibraryVideos(

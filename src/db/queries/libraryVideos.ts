@@ -84,7 +84,8 @@ export function selectVideosInProgress(
   limit: number,
   condition?: SQL,
 ): Promise<LibraryVideo[]> {
-  const order = desc(playbackStates.updatedAt);
+  // Few states are in progress: the unary plus sorts those instead of reading all in index order.
+  const order = desc(sql`+${playbackStates.updatedAt}`);
   // A cross join keeps `playbackStates`, which is the smaller table, as the outer loop.
   const ids = database
     .select({ id: mediaItems.id })

@@ -17,6 +17,18 @@ async function getShowDetail(test) {
   return test.services.library.getShowDetail((await test.getVideo(FIRST)).showKey);
 }
 
+describe('listEpisodes', () => {
+  it('lists unnumbered episodes in natural order, whenever they were added', async () => {
+    const paths = ['Fog', 'Fog Returns', 'Rain'].map((title) => `TV/Show/${title}.mkv`);
+    const test = await createCrawledLibrary([paths[2]]);
+    for (const path of [paths[1], paths[0]]) {
+      test.share.addFile(path);
+      await test.services.crawl.crawlShare(test.shareId);
+    }
+    expect(getPaths(await test.services.library.listEpisodes('show', null))).toEqual(paths);
+  });
+});
+
 describe('listNextUp', () => {
   it.each([
     ['nothing for a show that was never watched', [], []],
@@ -45,6 +57,12 @@ describe('listNextUp', () => {
       'Other/S01E02.mkv',
       SECOND,
     ]);
+  });
+
+  it('orders each show by its latest watched episode', async () => {
+    const test = await createCrawledLibrary([...FILES, 'Other/S01E01.mkv', 'Other/S01E02.mkv']);
+    await test.markWatched(FIRST, 'Other/S01E01.mkv', SECOND);
+    expect(getPaths(await test.services.library.listNextUp())).toEqual([TENTH, 'Other/S01E02.mkv']);
   });
 });
 

@@ -34,6 +34,27 @@ describe('startServerScan', () => {
     expect(servers).toEqual([{ host: '192.168.1.40', port: 445, serviceName: 'Home NAS' }]);
   });
 
+  it('finds a host on the second pass when the first one was blocked', async () => {
+    const { adapters, smb } = createTestEnvironment();
+    adapters.network.wifiAddress = '192.168.1.9';
+    smb.probePort = async () => false;
+    const onChange = jest.fn();
+    jest.useFakeTimers();
+    const stopScan = startServerScan(adapters, onChange);
+    await jest.advanceTimersByTimeAsync(5000);
+
+    smb.probePort = async (host) => host === '192.168.1.40';
+    await jest.advanceTimersByTimeAsync(6000);
+    stopScan();
+    jest.useRealTimers();
+
+    expect(onChange.mock.lastCall[0].servers).toContainEqual({
+      host: '192.168.1.40',
+      port: 445,
+      serviceName: null,
+    });
+  });
+
   it('probes nothing without a Wi-Fi address', async () => {
     const { adapters, smb } = createTestEnvironment();
     smb.discovery.announce({ name: 'Home NAS', host: 'nas.local', port: 445 });

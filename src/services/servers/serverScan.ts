@@ -87,23 +87,34 @@ export function startServerScan(
     }
   }
 
-  async function probeSubnet(): Promise<void> {
-    await probeHosts(smb, {
-      hosts: listSubnetHosts(await network.getWifiAddress()),
-      port: DEFAULT_SMB_PORT,
-      signal: controller.signal,
-      onFound: (host) =>
-        updateState({
-          servers: addServer(state.servers, { host, port: DEFAULT_SMB_PORT, serviceName: null }),
-        }),
+  function addProbedHost(host: string): void {
+    updateState({
+      servers: addServer(state.servers, { host, port: DEFAULT_SMB_PORT, serviceName: null }),
     });
+  }
+
+  function probeSubnet(): void {
+    const { signal } = controller;
+    network
+      .getWifiAddress()
+      .then((address) =>
+        probeHosts(smb, {
+          hosts: listSubnetHosts(address),
+          port: DEFAULT_SMB_PORT,
+          signal,
+          onFound: addProbedHost,
+        }),
+      )
+      .catch((error: unknown) => logError('Probing the subnet failed', error));
   }
 
   updateState({});
   const stopDiscovery = smb.discover(handleEvent);
-  probeSubnet().catch((error: unknown) => logError('Probing the subnet failed', error));
+  probeSubnet();
   const timer = setTimeout(() => {
     if (state.status === 'scanning') updateState({ status: 'finished' });
+    // On a first launch, iOS fails every probe until the user has answered its permission alert.
+    probeSubnet();
   }, SCAN_DURATION_MS);
 
   return () => {

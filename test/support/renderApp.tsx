@@ -1,4 +1,4 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { CommonActions, NavigationContainer } from '@react-navigation/native';
 import { act, render, waitFor } from '@testing-library/react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { FakeMapView } from '../../dev/fakes/FakeMapView';
@@ -51,7 +51,8 @@ export async function renderApp(environment: {
   return {
     services,
     close,
-    navigate: (name, params) => act(() => navigationRef.navigate({ name, params } as never)),
+    navigate: (name, params) =>
+      act(() => navigationRef.dispatch(CommonActions.navigate(name, params))),
   };
 }
 

@@ -4,8 +4,10 @@ import { display } from './display';
 
 jest.mock('expo-screen-orientation', () => ({
   ...jest.requireActual('expo-screen-orientation'),
-  lockAsync: jest.fn(),
+  lockAsync: jest.fn(async () => undefined),
 }));
+
+jest.useFakeTimers();
 
 it.each([
   ['phone', { width: 393, height: 852 }, 'PORTRAIT_UP'],
@@ -15,4 +17,14 @@ it.each([
   jest.spyOn(Dimensions, 'get').mockReturnValue(size);
   await display.setOrientationLock('default');
   expect(lockAsync).toHaveBeenLastCalledWith(OrientationLock[expectedLock]);
+});
+
+it('repeats only the latest lock after the screen transition on iOS', async () => {
+  await display.setOrientationLock('any');
+  await display.setOrientationLock('landscape');
+  jest.mocked(lockAsync).mockClear();
+
+  jest.runOnlyPendingTimers();
+
+  expect(jest.mocked(lockAsync).mock.calls).toEqual([[OrientationLock.LANDSCAPE]]);
 });

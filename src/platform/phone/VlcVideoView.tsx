@@ -11,7 +11,8 @@ import {
 import type { SeekRequest, VideoEngineProps } from '../video';
 
 // The library runs with patches/react-native-vlc-media-player+1.0.98.patch, which adds
-// `mediaOptions` and the error event on iOS, file URIs on Android, and more of `VideoInfo`.
+// `mediaOptions` and the error event on iOS, file URIs and audio focus on Android, and more of
+// `VideoInfo`.
 
 /** Both native views ignore a `seek` outside 0 to 1. */
 const NO_SEEK = -1;

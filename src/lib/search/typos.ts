@@ -37,11 +37,16 @@ export function createTypoPatterns(word: string): TypoPatterns[] | null {
     (variant) =>
       !variants.some((other) => other.length < variant.length && variant.includes(other)),
   );
-  // One character lies between the fragments, so that no typo alters both.
+  // Only swapping the middle characters alters both halves. Leaving one of them out of the second
+  // half saves a test for that spelling, but too many texts contain a one-letter fragment.
   const middleIndex = Math.floor(characters.length / 2);
-  return [getSlice(0, middleIndex), getSlice(middleIndex + 1)].map((fragment) => ({
+  const gapLength = characters.length > MIN_WORD_LENGTH ? 1 : 0;
+  const halves = [getSlice(0, middleIndex), getSlice(middleIndex + gapLength)];
+  const getFragment = (variant: string): string =>
+    halves.find((half) => variant.includes(half)) ?? variant;
+  return [...new Set(minimalVariants.map(getFragment))].map((fragment) => ({
     fragment,
-    variants: minimalVariants.filter((variant) => variant.includes(fragment)),
+    variants: minimalVariants.filter((variant) => getFragment(variant) === fragment),
   }));
 }
 

@@ -9,8 +9,8 @@ export function jsonList(values: (string | number)[]): SQL {
 }
 
 /**
- * An INSERT of `rows`, which all have the same properties. A row that conflicts on
- * `conflictColumns` updates `updatedColumns` of the existing one.
+ * An INSERT of `rows`, which all have the same properties in the same order. A row that conflicts
+ * on `conflictColumns` updates `updatedColumns` of the existing one.
  */
 export function buildBulkUpsert<Table extends SQLiteTable>(
   table: Table,
@@ -18,22 +18,19 @@ export function buildBulkUpsert<Table extends SQLiteTable>(
   conflictColumns: string[],
   updatedColumns: string[],
 ): SQL {
-  const records: Record<string, unknown>[] = rows;
-  const [firstRecord = {}] = records;
-  const columns = Object.keys(firstRecord);
+  const columns = Object.keys(rows[0] ?? {});
+  const tuples = rows.map((row): unknown[] => Object.values(row));
+  const [firstTuple = []] = tuples;
   // Extracting a JSON value costs as much as storing it, so a value that all rows share is bound.
-  const varyingColumns = columns.filter((column) =>
-    records.some((record) => record[column] !== firstRecord[column]),
+  const varyingIndexes = [...firstTuple.keys()].filter((index) =>
+    tuples.some((tuple) => tuple[index] !== firstTuple[index]),
   );
-  const values = columns.map((column) => {
-    const value = firstRecord[column];
-    if (varyingColumns.includes(column))
-      return sql.raw(`value ->> '$[${varyingColumns.indexOf(column)}]'`);
+  const values = firstTuple.map((value, index) => {
+    if (varyingIndexes.includes(index))
+      return sql.raw(`value ->> '$[${varyingIndexes.indexOf(index)}]'`);
     return sql.param(typeof value === 'boolean' ? Number(value) : value);
   });
-  const json = JSON.stringify(
-    records.map((record) => varyingColumns.map((column) => record[column])),
-  );
+  const json = JSON.stringify(tuples.map((tuple) => varyingIndexes.map((index) => tuple[index])));
   const assignments = updatedColumns.map((column) => `${column} = excluded.${column}`);
   // Without a WHERE clause, SQLite would read ON as the start of a join constraint.
   return sql`

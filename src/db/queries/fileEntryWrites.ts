@@ -1,4 +1,4 @@
-import { and, count, eq, gt, inArray, lt, max, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, gt, inArray, lt, sql, type SQL } from 'drizzle-orm';
 import type { SharePath } from '../../lib/media/types';
 import type { SmbEntry } from '../../platform/smb';
 import type { Queryable } from '../database';
@@ -7,13 +7,13 @@ import { mediaItems } from '../schema/mediaItems';
 import { photos } from '../schema/photos';
 import { buildBulkUpsert, jsonList } from './bulk';
 
-export type FileEntryRow = Omit<typeof fileEntries.$inferSelect, 'id'>;
+type FileEntry = typeof fileEntries.$inferSelect;
+export type FileEntryRow = Omit<FileEntry, 'path' | 'contentHash'>;
 
 export interface StoredEntry extends Pick<
-  FileEntryRow,
-  'path' | 'isDir' | 'size' | 'modifiedAt' | 'classifierKey'
+  FileEntry,
+  'id' | 'path' | 'isDir' | 'size' | 'modifiedAt' | 'classifierKey'
 > {
-  id: number;
   item: typeof mediaItems.$inferSelect | null;
   photo: Pick<typeof photos.$inferSelect, 'id' | 'rawName' | 'liveClipName'> | null;
 }
@@ -99,9 +99,12 @@ export function selectIdsInRange(
   );
 }
 
+/** The highest ID that an entry has ever had. */
 export async function selectMaxEntryId(database: Queryable): Promise<number> {
-  const [row] = await database.select({ id: max(fileEntries.id) }).from(fileEntries);
-  return row?.id ?? 0;
+  const [row] = await database.values<[number]>(
+    sql`SELECT seq FROM sqlite_sequence WHERE name = 'file_entry'`,
+  );
+  return row?.[0] ?? 0;
 }
 
 export function selectStoredEntries(database: Queryable, ids: number[]): Promise<StoredEntry[]> {
@@ -123,27 +126,16 @@ export function selectStoredEntries(database: Queryable, ids: number[]): Promise
     .where(inArray(id, jsonList(ids)));
 }
 
-/** Resolves to pairs of path and ID. */
-export function upsertFileEntries(
-  database: Queryable,
-  rows: FileEntryRow[],
-): Promise<[string, number][]> {
-  const statement = buildBulkUpsert(
-    fileEntries,
-    rows,
-    ['shareId', 'parentPath', 'name'],
-    [
-      'isDir',
-      'size',
-      'modifiedAt',
-      'kind',
-      'contentHash',
-      'seenInCrawl',
-      'sliceHash',
-      'classifierKey',
-    ],
+/** An existing entry keeps its location and `addedInCrawl`. */
+export async function upsertFileEntries(database: Queryable, rows: FileEntryRow[]): Promise<void> {
+  await database.run(
+    buildBulkUpsert(
+      fileEntries,
+      rows,
+      ['id'],
+      ['isDir', 'size', 'modifiedAt', 'kind', 'seenInCrawl', 'sliceHash', 'classifierKey'],
+    ),
   );
-  return database.values<[string, number]>(sql`${statement} RETURNING path, id`);
 }
 
 /** Up to `limit` entries of `directory` whose names follow `previousName`. */

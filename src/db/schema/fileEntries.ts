@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 import type { FileKind } from '../../lib/media/types';
 import { shares } from './servers';
@@ -9,14 +10,18 @@ export const fileEntries = sqliteTable(
     shareId: integer()
       .notNull()
       .references(() => shares.id, { onDelete: 'cascade' }),
-    path: text().notNull(),
+    path: text()
+      .notNull()
+      .generatedAlwaysAs(sql`iif(parentPath = '', name, parentPath || '/' || name)`),
     parentPath: text().notNull(),
     name: text().notNull(),
     isDir: integer({ mode: 'boolean' }).notNull(),
     size: integer().notNull(),
     modifiedAt: integer().notNull(),
     kind: text().$type<FileKind>().notNull(),
-    contentHash: text().notNull(),
+    contentHash: text()
+      .notNull()
+      .generatedAlwaysAs(sql`size || '/' || modifiedAt || '/' || path`),
     seenInCrawl: integer().notNull(),
     /** The generation that first listed the entry. */
     addedInCrawl: integer().notNull().default(0),

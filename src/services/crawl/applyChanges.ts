@@ -1,5 +1,5 @@
 import type { Queryable } from '../../db/database';
-import { upsertFileEntries } from '../../db/queries/fileEntryWrites';
+import { selectMaxEntryId, upsertFileEntries } from '../../db/queries/fileEntryWrites';
 import {
   deleteMediaItems,
   deletePhotos,
@@ -7,14 +7,24 @@ import {
   upsertMediaItems,
   upsertPhotos,
 } from '../../db/queries/mediaItemWrites';
-import { selectShowIds } from '../../db/queries/showWrites';
+import { deleteEmptyShows, selectShowIds } from '../../db/queries/showWrites';
 import { moveUserData } from '../../db/queries/userDataMoves';
 import { createShowKey } from '../../lib/classification/contentKey';
 import { refreshShows, SHOW_CHUNK_SIZE } from './shows';
-import type { SliceChanges } from './sliceChanges';
+import { UNASSIGNED_ID, type SliceChanges } from './sliceChanges';
 import { splitIntoChunks } from './timeSlicing';
 
-const ROWS_PER_STATEMENT = 300;
+const ROWS_PER_STATEMENT = 1000;
+
+/** Numbers the new entries here, which is cheaper than reading their IDs back after the insert. */
+async function assignFileIds(transaction: Queryable, changes: SliceChanges): Promise<void> {
+  let maxId = await selectMaxEntryId(transaction);
+  changes.entries.forEach((entry, path) => {
+    if (entry.id === UNASSIGNED_ID) entry.id = ++maxId;
+    const row = changes.videos.get(path) ?? changes.photos.get(path);
+    if (row) row.fileId = entry.id;
+  });
+}
 
 /** Sets `showId` where the show exists. Resolves to the title keys of the other episodes. */
 async function assignKnownShows(
@@ -37,12 +47,9 @@ export async function applyChanges(
   transaction: Queryable,
   changes: SliceChanges,
 ): Promise<boolean> {
-  for (const entries of splitIntoChunks(changes.entries, ROWS_PER_STATEMENT)) {
-    for (const [path, fileId] of await upsertFileEntries(transaction, entries)) {
-      const row = changes.videos.get(path) ?? changes.photos.get(path);
-      if (row) row.fileId = fileId;
-    }
-  }
+  await assignFileIds(transaction, changes);
+  for (const rows of splitIntoChunks([...changes.entries.values()], ROWS_PER_STATEMENT))
+    await upsertFileEntries(transaction, rows);
 
   await deletePhotos(transaction, changes.stalePhotoFileIds);
   for (const rows of splitIntoChunks([...changes.photos.values()], ROWS_PER_STATEMENT))
@@ -61,5 +68,6 @@ export async function applyChanges(
   // The summaries of existing shows are refreshed once, when the crawl ends.
   for (const titleKeys of splitIntoChunks(newTitleKeys, SHOW_CHUNK_SIZE))
     await refreshShows(transaction, titleKeys);
+  if (newTitleKeys.length > 0) await deleteEmptyShows(transaction);
   return moveUserData(transaction, changes.newKeysByOldKey);
 }

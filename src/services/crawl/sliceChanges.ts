@@ -6,7 +6,6 @@ import type { ListingSlice } from '../../lib/crawl/types';
 import { createVideo, createVideoFields, type VideoFields } from '../../lib/crawl/videoFields';
 import { getFileKind } from '../../lib/media/fileKind';
 import { joinPath } from '../../lib/media/paths';
-import { hashText } from '../../lib/text/hash';
 import { normalizeSearchText } from '../../lib/text/normalize';
 import type { SmbEntry } from '../../platform/smb';
 import { forEachChunk } from './timeSlicing';
@@ -26,6 +25,8 @@ interface EntryState {
   isUnchanged: boolean;
 }
 
+/** `applyChanges` replaces it. */
+export const UNASSIGNED_ID = 0;
 const CLASSIFICATION_CHUNK_SIZE = 25;
 const MILLISECONDS_PER_MINUTE = 60_000;
 
@@ -66,7 +67,7 @@ function createItemRow(
 
 /** The writes that bring the stored rows of some slices up to date. Maps are by path. */
 export class SliceChanges {
-  readonly entries: FileEntryRow[] = [];
+  readonly entries = new Map<string, FileEntryRow>();
   readonly videos = new Map<string, MediaItemRow & VideoFields>();
   readonly photos = new Map<string, PhotoRow>();
   /** File IDs whose row is deleted first: it is obsolete, or describes an earlier content. */
@@ -138,16 +139,15 @@ export class SliceChanges {
     const { name, isDir, size, modifiedAt } = entry;
     if (!isDir && (!stored || stored.isDir)) this.addedCount += 1;
     else if (!isDir && !isUnchanged) this.changedCount += 1;
-    this.entries.push({
+    this.entries.set(path, {
+      id: stored?.id ?? UNASSIGNED_ID,
       shareId: this.pass.shareId,
-      path,
       parentPath: slice.directory.path,
       name,
       isDir,
       size,
       modifiedAt,
       kind: isDir ? 'other' : getFileKind(name),
-      contentHash: String(hashText(`${size}/${modifiedAt}/${path}`)),
       // A preview stays unseen, because a later page can hold a `.nomedia` file.
       seenInCrawl: slice.hash === null ? 0 : this.pass.generation,
       addedInCrawl: this.pass.generation,
@@ -183,7 +183,7 @@ export class SliceChanges {
     }
     if (!photo) return;
     this.photos.set(path, {
-      fileId: 0,
+      fileId: UNASSIGNED_ID,
       rawName: photo.rawName,
       liveClipName: photo.liveClipName,
       sortTime:

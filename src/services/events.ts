@@ -10,6 +10,8 @@ export type AppEvents = {
   shareSelectionChanged: undefined;
   /** Files, media items, shows or photos were written. Frequent during a crawl. */
   indexChanged: undefined;
+  /** Videos were renamed or reclassified. Their stored user data has moved already. */
+  contentKeysChanged: { newKeysByOldKey: ReadonlyMap<string, string> };
   crawlFinished: { shareId: number };
   /** The duration and dimensions of a media item became known. */
   videoInfoChanged: undefined;

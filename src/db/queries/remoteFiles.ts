@@ -21,6 +21,10 @@ export function matchFileEntry({ shareId, path }: SharePath): SQL | undefined {
   );
 }
 
+export function matchFileVersion({ size, modifiedAt }: RemoteFile): SQL | undefined {
+  return and(eq(fileEntries.size, size), eq(fileEntries.modifiedAt, modifiedAt));
+}
+
 export function selectRemoteFile(
   database: Queryable,
   file: SharePath,

@@ -1,5 +1,7 @@
-import { and, eq, notInArray } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
+import { isSameShareName } from '../../lib/servers/address';
 import type { Queryable } from '../database';
+import { directoryRules } from '../schema/directoryRules';
 import { servers, shares, type Server, type Share } from '../schema/servers';
 
 export interface ServerWithShares extends Server {
@@ -54,7 +56,13 @@ export async function updateServer(
   await database.update(servers).set(changes).where(eq(servers.id, serverId));
 }
 
+/** Also deletes its shares with their index and their corrections. */
 export async function deleteServer(database: Queryable, serverId: number): Promise<void> {
+  const shareIds = database
+    .select({ id: shares.id })
+    .from(shares)
+    .where(eq(shares.serverId, serverId));
+  await database.delete(directoryRules).where(inArray(directoryRules.shareId, shareIds));
   await database.delete(servers).where(eq(servers.id, serverId));
 }
 
@@ -66,21 +74,27 @@ export async function updateShare(
   await database.update(shares).set(changes).where(eq(shares.id, shareId));
 }
 
-/** Shares missing from `selections` are deselected, not deleted, so that their IDs stay valid. */
+/**
+ * Shares missing from `selections` are deselected, not deleted, so that their IDs stay valid. Names
+ * that differ only in case are one share, which is selected if any of them is.
+ */
 export async function saveShareSelections(
   database: Queryable,
   serverId: number,
   selections: ShareSelection[],
 ): Promise<void> {
-  const names = selections.map(({ name }) => name);
-  await database
+  const savedShares = await database
     .update(shares)
     .set({ selected: false })
-    .where(and(eq(shares.serverId, serverId), notInArray(shares.name, names)));
-  for (const selection of selections) {
-    await database
-      .insert(shares)
-      .values({ serverId, ...selection })
-      .onConflictDoUpdate({ target: [shares.serverId, shares.name], set: selection });
+    .where(eq(shares.serverId, serverId))
+    .returning();
+  for (const { name, selected, encrypted } of selections) {
+    const share = savedShares.find((saved) => isSameShareName(saved.name, name));
+    if (share) {
+      await updateShare(database, share.id, { encrypted, ...(selected && { selected }) });
+    } else {
+      const values = { serverId, name, selected, encrypted };
+      savedShares.push(await database.insert(shares).values(values).returning().get());
+    }
   }
 }

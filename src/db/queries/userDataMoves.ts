@@ -1,13 +1,15 @@
 import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 import { FILE_KEY_PREFIX } from '../../lib/classification/contentKey';
 import type { IndexedVideo } from '../../lib/crawl/successors';
+import type { RemoteFile, Video } from '../../lib/media/types';
 import type { Queryable } from '../database';
 import { downloads } from '../schema/downloads';
 import { fileEntries } from '../schema/fileEntries';
 import { mediaItems } from '../schema/mediaItems';
 import { playbackStates } from '../schema/playbackStates';
 import { jsonList } from './bulk';
-import { selectVideo } from './videos';
+import { matchFileEntry, matchFileVersion } from './remoteFiles';
+import { selectVideo, selectVideos } from './videos';
 
 const USER_DATA_KEYS = sql`(SELECT contentKey FROM playback_state UNION SELECT contentKey FROM download)`;
 
@@ -57,38 +59,49 @@ export async function selectOrphanedFileKeys(database: Queryable): Promise<strin
   return rows.flat();
 }
 
-/** The videos that do not match `isUnseen` and have one of `sizes` or `titleKeys`. */
-export function selectSuccessorCandidates(
+/** The videos that match `condition` and have one of `sizes` or `titleKeys`. */
+export function selectSimilarVideos(
   database: Queryable,
-  isUnseen: SQL,
-  sizes: number[],
-  titleKeys: string[],
+  condition: SQL,
+  { sizes, titleKeys }: { sizes: number[]; titleKeys: string[] },
 ): Promise<IndexedVideo[]> {
   const isSimilar = or(
     inArray(fileEntries.size, jsonList(sizes)),
     inArray(mediaItems.titleKey, jsonList(titleKeys)),
   );
-  return selectIndexedVideos(database, and(sql`NOT ${isUnseen}`, isSimilar));
+  return selectIndexedVideos(database, and(condition, isSimilar));
 }
 
-/**
- * Gives each new key the user data of its old key. The later playback state wins. An old key that
- * another file still has keeps its data. Resolves to whether anything changed.
- */
-export async function moveUserData(
+/** Finds `file` in the index: at its own path, or else moved and with one of `contentKeys`. */
+export async function selectVideoOfFile(
+  database: Queryable,
+  file: RemoteFile,
+  contentKeys: string[],
+): Promise<Video | undefined> {
+  const conditions = [
+    matchFileEntry(file),
+    ...contentKeys.map((key) => eq(mediaItems.contentKey, key)),
+  ];
+  for (const condition of conditions) {
+    const [video] = await selectVideos(database, and(condition, matchFileVersion(file)));
+    if (video) return video;
+  }
+  return undefined;
+}
+
+/** The later state wins. Resolves to the number of moved or copied states. */
+async function movePlaybackStates(
   database: Queryable,
   newKeysByOldKey: Map<string, string>,
-): Promise<boolean> {
-  if (newKeysByOldKey.size === 0) return false;
-  const oldKeys = jsonList([...newKeysByOldKey.keys()]);
-  const vacatedKeys = sql`(SELECT value FROM ${oldKeys} WHERE NOT EXISTS (
-    SELECT 1 FROM media_item WHERE media_item.contentKey = value AND fileId IS NOT NULL))`;
-
+  vacatedKeys: string[],
+): Promise<number> {
   const states = await database
     .select()
     .from(playbackStates)
-    .where(inArray(playbackStates.contentKey, oldKeys));
-  await database.delete(playbackStates).where(inArray(playbackStates.contentKey, vacatedKeys));
+    .where(inArray(playbackStates.contentKey, jsonList([...newKeysByOldKey.keys()])));
+  await database
+    .delete(playbackStates)
+    .where(inArray(playbackStates.contentKey, jsonList(vacatedKeys)));
   for (const state of states) {
     const movedState = {
       ...state,
@@ -104,17 +117,54 @@ export async function moveUserData(
         setWhere: sql`${playbackStates.updatedAt} < ${state.updatedAt}`,
       });
   }
+  return states.length;
+}
 
-  const movedDownloads = await database
-    .select({ id: downloads.id, contentKey: downloads.contentKey })
+async function setDownloadVideo(database: Queryable, id: number, video: Video): Promise<void> {
+  await database.run(sql`
+    UPDATE OR IGNORE download SET contentKey = ${video.contentKey}, video = ${JSON.stringify(video)} WHERE id = ${id}`);
+}
+
+/** A download follows the file that its bytes came from, or else its vacated key. Resolves to the count. */
+async function moveDownloads(
+  database: Queryable,
+  newKeysByOldKey: Map<string, string>,
+  vacatedKeys: string[],
+): Promise<number> {
+  const records = await database
+    .select()
     .from(downloads)
-    .where(inArray(downloads.contentKey, vacatedKeys));
-  for (const { id, contentKey } of movedDownloads) {
-    const video = await selectVideo(database, newKeysByOldKey.get(contentKey) ?? contentKey);
-    if (!video) continue;
-    // When the new key has a download already, both are kept.
-    await database.run(sql`
-      UPDATE OR IGNORE download SET contentKey = ${video.contentKey}, video = ${JSON.stringify(video)} WHERE id = ${id}`);
+    .where(inArray(downloads.contentKey, jsonList([...newKeysByOldKey.keys()])));
+  const newVideosById = new Map<number, Video>();
+  for (const { id, contentKey, source, video } of records) {
+    const newKey = newKeysByOldKey.get(contentKey) ?? contentKey;
+    const newVideo =
+      (await selectVideoOfFile(database, source, [contentKey, newKey])) ??
+      (vacatedKeys.includes(contentKey) ? await selectVideo(database, newKey) : null);
+    if (!newVideo || newVideo.contentKey === contentKey) continue;
+    newVideosById.set(id, newVideo);
+    // Frees the old key for another download. This one stays here if its new key has one already.
+    await setDownloadVideo(database, id, { ...video, contentKey: `download:${id}` });
   }
-  return states.length + movedDownloads.length > 0;
+  for (const [id, video] of newVideosById) await setDownloadVideo(database, id, video);
+  return newVideosById.size;
+}
+
+/**
+ * Gives each new key the user data of its old key. An old key keeps its playback state while a file
+ * other than `renamedFileIds` has it. Resolves to whether anything changed.
+ */
+export async function moveUserData(
+  database: Queryable,
+  newKeysByOldKey: Map<string, string>,
+  renamedFileIds: number[] = [],
+): Promise<boolean> {
+  if (newKeysByOldKey.size === 0) return false;
+  const rows = await database.values<[string]>(sql`
+    SELECT old.value FROM ${jsonList([...newKeysByOldKey.keys()])} old WHERE NOT EXISTS (
+      SELECT 1 FROM media_item
+      WHERE contentKey = old.value AND fileId IS NOT NULL AND fileId NOT IN ${jsonList(renamedFileIds)})`);
+  const vacatedKeys = rows.flat();
+  const stateCount = await movePlaybackStates(database, newKeysByOldKey, vacatedKeys);
+  return stateCount + (await moveDownloads(database, newKeysByOldKey, vacatedKeys)) > 0;
 }

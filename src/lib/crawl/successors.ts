@@ -21,6 +21,8 @@ interface OrphanedVideo extends Pick<IndexedVideo, 'contentKey' | 'size' | 'modi
   nameHash: number;
 }
 
+export type MissingVideo = IndexedVideo | OrphanedVideo;
+
 function findOnly(candidates: IndexedVideo[]): IndexedVideo | undefined {
   return candidates.every(({ contentKey }) => contentKey === candidates[0]?.contentKey)
     ? candidates[0]
@@ -35,10 +37,7 @@ function isSameContent(first: IndexedVideo, second: IndexedVideo): boolean {
 }
 
 /** Finds the file that `lost` was moved to, renamed to or replaced by, if exactly one fits. */
-export function findSuccessor(
-  lost: IndexedVideo | OrphanedVideo,
-  candidates: IndexedVideo[],
-): IndexedVideo | undefined {
+function findSuccessor(lost: MissingVideo, candidates: IndexedVideo[]): IndexedVideo | undefined {
   const nameHash = 'path' in lost ? hashText(getFileName(lost.path)) : lost.nameHash;
   // IDs only grow, so a file with a lower ID was not the result of this change.
   const newerVideos =
@@ -62,4 +61,23 @@ export function findSuccessor(
     findOnly(renamedCopies.filter(isInSameDirectory)) ??
     findOnly(newerVideos.filter((video) => isSameContent(video, lost) && isInSameDirectory(video)))
   );
+}
+
+/** Groups `candidates` first, so that the move of a whole library does not take quadratic time. */
+export function createSuccessorFinder(
+  candidates: IndexedVideo[],
+): (lost: MissingVideo) => IndexedVideo | undefined {
+  const groups = new Map<number | string, IndexedVideo[]>();
+  for (const video of candidates) {
+    for (const groupKey of [video.size, video.identity]) {
+      const group = groups.get(groupKey) ?? [];
+      group.push(video);
+      groups.set(groupKey, group);
+    }
+  }
+  return (lost) =>
+    findSuccessor(lost, [
+      ...(groups.get(lost.size) ?? []),
+      ...(('path' in lost && groups.get(lost.identity)) || []),
+    ]);
 }

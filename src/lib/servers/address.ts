@@ -70,6 +70,10 @@ export function parseServerAddress(input: string): AddressResult {
   };
 }
 
+export function isSameShareName(first: string, second: string): boolean {
+  return first.toLowerCase() === second.toLowerCase();
+}
+
 /** The inverse of `parseServerAddress` for host and port; the default port is left out. */
 export function formatServerAddress({ host, port }: Pick<ServerAddress, 'host' | 'port'>): string {
   if (port === DEFAULT_PORT) return host;

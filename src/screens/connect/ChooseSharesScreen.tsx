@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { getErrorText } from '../../lib/errors/errorText';
 import { getErrorCode } from '../../lib/errors/smbError';
+import { isSameShareName } from '../../lib/servers/address';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useAvailableShares, useSelectShares, useServer } from '../../state/servers';
 import { EmptyState } from '../../ui/EmptyState';
@@ -25,10 +26,10 @@ export function ChooseSharesScreen({
       const action =
         code === 'authFailed'
           ? {
-              label: 'Enter password',
+              label: 'Sign in',
               onPress: () => navigation.navigate('EditServer', { serverId }),
             }
-          : { label: 'Try again', onPress: () => void availableShares.refetch() };
+          : { label: 'Retry', onPress: () => void availableShares.refetch() };
       return (
         <EmptyState
           icon="cloud-offline-outline"
@@ -52,7 +53,9 @@ export function ChooseSharesScreen({
         target={serverId}
         shares={[
           ...libraryShares,
-          ...availableShares.data.filter(({ name }) => !libraryNames.includes(name)),
+          ...availableShares.data.filter(
+            ({ name }) => !libraryNames.some((saved) => isSameShareName(saved, name)),
+          ),
         ]}
         defaultSelectedNames={libraryNames}
         submitLabel="Save"

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ShareSelection } from '../../db/queries/servers';
 import { getErrorText } from '../../lib/errors/errorText';
+import { isSameShareName } from '../../lib/servers/address';
 import type { AvailableShare, Login } from '../../services/servers/login';
 import { Button } from '../../ui/Button';
 import { Section } from '../../ui/Card';
@@ -21,10 +22,6 @@ interface SharePickerProps {
 }
 
 type PickerRow = AvailableShare & ShareSelection;
-
-function isSameShareName(first: string, second: string): boolean {
-  return first.toLowerCase() === second.toLowerCase();
-}
 
 function getShareHint({ isReadable, encrypted }: AvailableShare): string | undefined {
   if (!isReadable) return getErrorText('refused').title;

@@ -1,7 +1,7 @@
 import { deleteCrawlRuns, selectLastCrawlRun } from '../../db/queries/crawlRuns';
 import { replaceDirectoryRule, selectDirectoryRules } from '../../db/queries/directoryRules';
 
-import { selectServers, updateShare } from '../../db/queries/servers';
+import { selectServers, selectShare, updateShare } from '../../db/queries/servers';
 import type { CrawlRun } from '../../db/schema/crawlRuns';
 import type { Share } from '../../db/schema/servers';
 import { getErrorCode, SmbError } from '../../lib/errors/smbError';
@@ -9,9 +9,14 @@ import type { DirectoryRule, RemoteFile, SharePath, Video } from '../../lib/medi
 import type { BackgroundService, ServiceContext } from '../context';
 import type { AppEvents } from '../events';
 import { describeVideo } from './describeVideo';
-import { refreshLibrary, removeSubtree, updateDownloadItems } from './indexMaintenance';
+import {
+  refreshLibrary,
+  removeSubtree,
+  repairLibrary,
+  updateDownloadItems,
+} from './indexMaintenance';
 import { ProgressTracker, type CrawlProgress } from './progressTracker';
-import { EmptyShareError, reindexStoredEntries, runCrawl } from './shareCrawl';
+import { EmptyShareError, reindexStoredEntries, runCrawlAcrossSessions } from './shareCrawl';
 import { ShareTaskQueue } from './shareTaskQueue';
 
 export type { CrawlProgress };
@@ -82,7 +87,7 @@ export function createCrawlService(context: ServiceContext): CrawlService {
     progress.begin(shareId);
     try {
       await saveShareState(shareId, { crawlState: 'crawling', crawlError: null });
-      const run = await runCrawl(context, {
+      const run = await runCrawlAcrossSessions(context, {
         root,
         acceptsEmptyShare,
         signal,
@@ -91,6 +96,8 @@ export function createCrawlService(context: ServiceContext): CrawlService {
       await saveShareState(shareId, { crawlState: 'idle', lastCrawlAt: run.finishedAt });
       return run;
     } catch (error) {
+      // The removal of a server makes the requests and writes of its crawl fail in various ways.
+      if (!(await selectShare(database, shareId))) throw error;
       const crawlError = error instanceof EmptyShareError ? 'emptyShare' : getErrorCode(error);
       if (crawlError === 'failed' && !signal.aborted)
         adapters.logError(`the crawl of shareId ${shareId} failed`, error);
@@ -155,7 +162,8 @@ export function createCrawlService(context: ServiceContext): CrawlService {
 
   async function handleLaunch(): Promise<void> {
     if (await dropDeselectedShares()) await refreshLibrary(context);
-    await handleDownloadsChange();
+    // The app may have been killed between the removal of a server and the next `refreshLibrary`.
+    else if (await database.runTransaction(repairLibrary)) events.emit('indexChanged');
     await crawlShares(isStale);
   }
 

@@ -1,10 +1,7 @@
-import { and, eq } from 'drizzle-orm';
 import type { Queryable } from '../../db/database';
 import { selectDirectoryRules } from '../../db/queries/directoryRules';
-import { matchFileEntry } from '../../db/queries/remoteFiles';
 import { selectShare } from '../../db/queries/servers';
-import { selectVideos } from '../../db/queries/videos';
-import { fileEntries } from '../../db/schema/fileEntries';
+import { selectVideoOfFile } from '../../db/queries/userDataMoves';
 import { classifyPath } from '../../lib/classification/classifyPath';
 import { isInSubtree } from '../../lib/crawl/scope';
 import { createVideo } from '../../lib/crawl/videoFields';
@@ -13,11 +10,7 @@ import type { RemoteFile, Video } from '../../lib/media/types';
 
 /** An unindexed file gets the content key that a crawl would give it. An extra is a home video. */
 export async function describeVideo(database: Queryable, file: RemoteFile): Promise<Video> {
-  const isSameVersion = and(
-    eq(fileEntries.size, file.size),
-    eq(fileEntries.modifiedAt, file.modifiedAt),
-  );
-  const [indexedVideo] = await selectVideos(database, and(matchFileEntry(file), isSameVersion));
+  const indexedVideo = await selectVideoOfFile(database, file, []);
   if (indexedVideo) return indexedVideo;
 
   const share = await selectShare(database, file.shareId);

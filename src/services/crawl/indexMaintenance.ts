@@ -16,28 +16,15 @@ import {
   upsertMediaItems,
 } from '../../db/queries/mediaItemWrites';
 import { deleteEmptyShows, selectShowTitleKeys } from '../../db/queries/showWrites';
-import {
-  moveUserData,
-  selectLostVideos,
-  selectOrphanedFileKeys,
-  selectSuccessorCandidates,
-} from '../../db/queries/userDataMoves';
-import { parseFileKey } from '../../lib/classification/contentKey';
-import { findSuccessor, type IndexedVideo } from '../../lib/crawl/successors';
 import { createVideoFields } from '../../lib/crawl/videoFields';
 import type { SharePath } from '../../lib/media/types';
 import type { ServiceContext } from '../context';
-import type { EventBus } from '../events';
+import { followMovedVideos } from './movedVideos';
 import { refreshShows, SHOW_CHUNK_SIZE } from './shows';
 import { forEachChunk, yieldIfDue } from './timeSlicing';
 
 const SCAN_CHUNK_SIZE = 20_000;
 const DELETION_CHUNK_SIZE = 300;
-
-export function emitUserDataMoved(events: EventBus): void {
-  events.emit('playbackStateChanged', { origin: 'local' });
-  events.emit('downloadsChanged');
-}
 
 /** Gives each download whose source is not indexed a media item. Resolves to whether any changed. */
 export async function updateDownloadItems(transaction: Queryable): Promise<boolean> {
@@ -59,6 +46,7 @@ export async function updateDownloadItems(transaction: Queryable): Promise<boole
     transaction,
     items.map(({ titleKey }) => titleKey),
   );
+  await deleteEmptyShows(transaction);
   return true;
 }
 
@@ -72,49 +60,6 @@ async function findEntryIds(database: Queryable, condition: SQL): Promise<number
     await yieldIfDue();
   }
   return idLists.flat();
-}
-
-/** Moves the user data of videos that are about to be deleted, or are gone, to their new files. */
-async function followMovedVideos(
-  { database, events }: ServiceContext,
-  isUnseen: SQL,
-  unseenIds: number[],
-): Promise<void> {
-  const lostVideos: IndexedVideo[] = [];
-  await forEachChunk(unseenIds, DELETION_CHUNK_SIZE, async (ids) => {
-    lostVideos.push(...(await selectLostVideos(database, ids)));
-  });
-  const orphans = (await selectOrphanedFileKeys(database)).map((contentKey) => ({
-    contentKey,
-    ...parseFileKey(contentKey),
-  }));
-  const missingVideos = [...lostVideos, ...orphans];
-  if (missingVideos.length === 0) return;
-
-  const sizes = missingVideos.map(({ size }) => size);
-  const candidates = await selectSuccessorCandidates(
-    database,
-    isUnseen,
-    sizes,
-    lostVideos.map(({ titleKey }) => titleKey),
-  );
-  const newKeysByOldKey = new Map<string, string>();
-  for (const video of missingVideos) {
-    const newKey = findSuccessor(video, candidates)?.contentKey;
-    if (newKey !== undefined && newKey !== video.contentKey)
-      newKeysByOldKey.set(video.contentKey, newKey);
-    await yieldIfDue();
-  }
-  if (newKeysByOldKey.size === 0) return;
-
-  const movedFileIds = lostVideos
-    .filter(({ contentKey }) => newKeysByOldKey.has(contentKey))
-    .map(({ fileId }) => fileId);
-  await database.runTransaction(async (transaction) => {
-    await updatePrimaryVersions(transaction, await deleteMediaItems(transaction, movedFileIds));
-    await moveUserData(transaction, newKeysByOldKey);
-  });
-  emitUserDataMoved(events);
 }
 
 /** Deletes file entries with their items. Resolves to the number of deleted files. */
@@ -145,15 +90,21 @@ export async function removeUnseenEntries(
   return removeEntries(context, unseenIds);
 }
 
+/** Restores what the deletion of files leaves undone. Resolves to whether any item changed. */
+export async function repairLibrary(transaction: Queryable): Promise<boolean> {
+  const contentKeys = await selectKeysWithoutPrimary(transaction);
+  await updatePrimaryVersions(transaction, contentKeys);
+  const hasChangedDownloadItems = await updateDownloadItems(transaction);
+  await deleteEmptyShows(transaction);
+  return hasChangedDownloadItems || contentKeys.length > 0;
+}
+
 /** Updates what is derived from all shares together: primary versions, download items and shows. */
 export async function refreshLibrary({ database, events }: ServiceContext): Promise<void> {
-  await database.runTransaction(async (transaction) => {
-    await updatePrimaryVersions(transaction, await selectKeysWithoutPrimary(transaction));
-    await updateDownloadItems(transaction);
-    await deleteEmptyShows(transaction);
-  });
+  await database.runTransaction(repairLibrary);
   await forEachChunk(await selectShowTitleKeys(database), SHOW_CHUNK_SIZE, (titleKeys) =>
     database.runTransaction((transaction) => refreshShows(transaction, titleKeys)),
   );
+  await deleteEmptyShows(database);
   events.emit('indexChanged');
 }

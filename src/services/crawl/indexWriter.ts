@@ -8,7 +8,7 @@ import {
 import type { ListingSlice } from '../../lib/crawl/types';
 import type { ServiceContext } from '../context';
 import { applyChanges } from './applyChanges';
-import { emitUserDataMoved } from './indexMaintenance';
+import { emitUserDataMoved } from './movedVideos';
 import { SliceChanges, type IndexPass } from './sliceChanges';
 import { forEachChunk, yieldIfDue } from './timeSlicing';
 
@@ -96,6 +96,8 @@ export class IndexWriter {
     this.changedCount += changes.changedCount;
     this.hasWrittenRows = true;
     events.emit('indexChanged');
+    const { newKeysByOldKey } = changes;
+    if (newKeysByOldKey.size > 0) events.emit('contentKeysChanged', { newKeysByOldKey });
     if (hasMovedUserData) emitUserDataMoved(events);
   }
 

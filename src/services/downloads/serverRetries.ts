@@ -1,3 +1,4 @@
+import { selectServer } from '../../db/queries/servers';
 import type { TransferProgress } from '../../lib/downloads/types';
 import type { ServiceContext } from '../context';
 import type { QueueRunner } from './queueRunner';
@@ -10,7 +11,7 @@ const MAX_RETRY_DELAY_MS = 30_000;
  * and unblocks its downloads when it answers. Returns the function that stops it.
  */
 export function startServerRetries(context: ServiceContext, runner: QueueRunner): () => void {
-  const { adapters, events, servers } = context;
+  const { adapters, database, events, servers } = context;
   const controllers = new Map<number, AbortController>();
   // Reset by delivered bytes, not by an answer, so a server that drops every transfer backs off too.
   const failureCounts = new Map<number, number>();
@@ -36,6 +37,8 @@ export function startServerRetries(context: ServiceContext, runner: QueueRunner)
       await adapters.downloader.waitForDelay(delayMs, signal);
     } while (
       hasRunnableEntry(serverId) &&
+      // The downloads of a removed server are unblocked, so that they fail or find another source.
+      (await selectServer(database, serverId)) &&
       !(await servers.checkServer(serverId)) &&
       !signal.aborted
     );

@@ -48,9 +48,12 @@ export interface ServerService extends BackgroundService {
   listAvailableShares(target: Login | number): Promise<AvailableShare[]>;
   inspectShare(target: Login | number, name: string): Promise<AvailableShare>;
 
-  /** Updates the saved server with the same address and user, if there is one. */
+  /** Updates the saved server with the same address and user, if any, and deselects no share. */
   addServer(login: Login, names: ServerNames, shares: ShareSelection[]): Promise<ServerWithShares>;
-  /** Saves a server without its password; a user's login then has the status `authFailed`. */
+  /**
+   * Saves a server without its password; a user's login then has the status `authFailed`. A saved
+   * server with the same user and the same address or mDNS name only gains shares.
+   */
   restoreServer(server: RestoredServer, shares: ShareSelection[]): Promise<ServerWithShares>;
   /**
    * Verifies the new address and login, then saves them. The library is kept. An empty password
@@ -84,16 +87,16 @@ export function createServerService(dependencies: ServerDependencies): ServerSer
     return server;
   }
 
-  async function findSameAccount({
-    host,
-    port,
-    username,
-  }: RestoredServer): Promise<ServerWithShares | undefined> {
-    return (await selectServers(database)).find(
-      (server) =>
-        server.host === host &&
-        server.port === port &&
-        server.username?.toLowerCase() === username?.toLowerCase(),
+  async function findSameAccount(
+    { host, port, username }: RestoredServer,
+    serviceName: string | null = null,
+  ): Promise<ServerWithShares | undefined> {
+    const accounts = (await selectServers(database)).filter(
+      (server) => server.username?.toLowerCase() === username?.toLowerCase(),
+    );
+    return (
+      accounts.find((server) => server.host === host && server.port === port) ??
+      accounts.find((server) => serviceName !== null && server.serviceName === serviceName)
     );
   }
 
@@ -144,6 +147,11 @@ export function createServerService(dependencies: ServerDependencies): ServerSer
     events.emit('shareSelectionChanged');
   }
 
+  async function addShares(serverId: number, shares: ShareSelection[]): Promise<ServerWithShares> {
+    await selectShares(serverId, [...(await getServer(serverId)).shares, ...shares]);
+    return getServer(serverId);
+  }
+
   function saveNewServer(values: RestoredServer): Promise<Server> {
     const status = values.isGuest ? 'offline' : 'authFailed';
     return database.runTransaction((transaction) =>
@@ -154,15 +162,15 @@ export function createServerService(dependencies: ServerDependencies): ServerSer
   async function checkServer(serverId: number): Promise<boolean> {
     const server = await selectServer(database, serverId);
     const share = server?.shares.find(({ selected }) => selected) ?? server?.shares[0];
-    // A new session resolves the mDNS name again; a check of the open one would not.
-    if (server?.status === 'offline' && server.serviceName !== null) pool.closeSession(serverId);
     const probe = async (sessionId: SmbSessionId): Promise<void> => {
       if (share) await smb.getShareInfo(sessionId, share.name).catch(ignoreShareError);
     };
-    return pool.runInSession(serverId, probe).then(
-      () => true,
-      () => false,
-    );
+    const isAnswering = (): Promise<boolean> =>
+      pool.runInSession(serverId, probe).then(
+        () => true,
+        () => false,
+      );
+    return (await isAnswering()) || ((await pool.closeSessionIfMoved(serverId)) && isAnswering());
   }
 
   return {
@@ -193,16 +201,12 @@ export function createServerService(dependencies: ServerDependencies): ServerSer
       };
       const server = (await findSameAccount(values)) ?? (await saveNewServer(values));
       await saveLogin(server, login);
-      await selectShares(server.id, shares);
-      return getServer(server.id);
+      return addShares(server.id, shares);
     },
 
     async restoreServer(values, shares) {
-      const savedServer = await findSameAccount(values);
-      if (savedServer) return savedServer;
-      const { id } = await saveNewServer(values);
-      await selectShares(id, shares);
-      return getServer(id);
+      const savedServer = await findSameAccount(values, values.serviceName);
+      return addShares((savedServer ?? (await saveNewServer(values))).id, shares);
     },
 
     async updateLogin(serverId, request, displayName) {
@@ -215,9 +219,10 @@ export function createServerService(dependencies: ServerDependencies): ServerSer
 
     async removeServer(serverId) {
       const server = await getServer(serverId);
-      pool.closeSession(serverId);
       await credentialStore.removeItem(server.credentialRef);
-      await deleteServer(database, serverId);
+      await database.runTransaction((transaction) => deleteServer(transaction, serverId));
+      // Not earlier, because a running crawl or download would open a new session.
+      pool.closeSession(serverId);
       events.emit('serversChanged');
       events.emit('shareSelectionChanged');
     },

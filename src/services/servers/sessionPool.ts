@@ -3,7 +3,7 @@ import { selectServer, updateServer, type ServerWithShares } from '../../db/quer
 import type { Server } from '../../db/schema/servers';
 import { getErrorCode, SmbError } from '../../lib/errors/smbError';
 import type { ServiceAdapters } from '../../platform/adapters';
-import type { SmbCredentials, SmbSessionId } from '../../platform/smb';
+import type { DiscoveredServer, SmbCredentials, SmbSessionId } from '../../platform/smb';
 import type { EventBus } from '../events';
 import { findAnnouncedServer } from './discovery';
 
@@ -52,6 +52,20 @@ export class SessionPool {
     session?.then((id) => this.dependencies.adapters.smb.disconnect(id)).catch(() => undefined);
   }
 
+  /**
+   * An open session reconnects only to its old address, while a new one follows the mDNS name.
+   * Resolves to whether the server announces another address, so that its session was closed.
+   */
+  async closeSessionIfMoved(serverId: number): Promise<boolean> {
+    const session = this.sessions.get(serverId);
+    if (!session) return false;
+    const server = await selectServer(this.dependencies.database, serverId);
+    const hasMoved = server && (await this.findNewAddress(server).catch(() => null));
+    if (!hasMoved || this.sessions.get(serverId) !== session) return false;
+    this.closeSession(serverId);
+    return true;
+  }
+
   closeAllSessions(): void {
     this.closeController.abort();
     for (const serverId of [...this.sessions.keys()]) this.closeSession(serverId);
@@ -80,14 +94,24 @@ export class SessionPool {
     try {
       return await connectTo(server);
     } catch (error) {
-      if (getErrorCode(error) !== 'unreachable' || server.serviceName === null) throw error;
-      const announced = await findAnnouncedServer(adapters, server.serviceName, signal);
-      if (!announced || (announced.host === server.host && announced.port === server.port))
-        throw error;
+      const announced =
+        getErrorCode(error) === 'unreachable' && (await this.findNewAddress(server));
+      if (!announced) throw error;
       const sessionId = await connectTo(announced);
       await updateServer(database, serverId, { host: announced.host, port: announced.port });
       return sessionId;
     }
+  }
+
+  private async findNewAddress({
+    serviceName,
+    host,
+    port,
+  }: Server): Promise<DiscoveredServer | null> {
+    if (serviceName === null) return null;
+    const { adapters } = this.dependencies;
+    const announced = await findAnnouncedServer(adapters, serviceName, this.closeController.signal);
+    return announced?.host === host && announced.port === port ? null : announced;
   }
 
   private async loadCredentials(server: ServerWithShares): Promise<SmbCredentials> {

@@ -1,5 +1,6 @@
 import { mergeBackupEntries, selectAllEntries } from '../../db/queries/progressSync';
 import type { Server } from '../../db/schema/servers';
+import { isSameShareName } from '../../lib/servers/address';
 import { BACKUP_HEADER, type BackupFile } from '../../lib/sync/backupFile';
 import type { ServiceContext } from '../context';
 import type { CrawlService } from '../crawl/crawlService';
@@ -37,7 +38,7 @@ async function restoreServer(
   const selections = shares.map(({ name, selected, encrypted }) => ({ name, selected, encrypted }));
   const server = await servers.restoreServer(values, selections);
   for (const { id: shareId, name } of server.shares) {
-    const rules = shares.find((share) => share.name === name)?.directoryRules ?? [];
+    const rules = shares.find((share) => isSameShareName(share.name, name))?.directoryRules ?? [];
     for (const { path, rule } of rules) await crawl.setDirectoryRule({ shareId, path }, rule);
   }
   return server;

@@ -38,7 +38,7 @@ export class PlaybackSession {
     const { video } = store.getState();
     const { signal } = this.closeController;
     this.tracks = new TrackSelector(context, store);
-    this.recorder = new PositionRecorder(context, video.contentKey);
+    this.recorder = new PositionRecorder(context, video);
     this.supervisor = new EngineSupervisor({
       store,
       signal,
@@ -57,6 +57,7 @@ export class PlaybackSession {
     const saveTimer = setInterval(() => void this.recorder.savePosition(), SAVE_INTERVAL_MS);
     this.cleanups.push(
       () => [monitorTimer, saveTimer].forEach((timer) => clearInterval(timer)),
+      this.recorder.followContentKey(),
       lifecycle.subscribe((isInForeground) => this.handleLifecycleChange(isInForeground)),
     );
     // Concurrent, because during a crawl each database read waits for a transaction.

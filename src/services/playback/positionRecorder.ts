@@ -1,17 +1,37 @@
 import { saveLocalPlaybackState, selectPlaybackState } from '../../db/queries/playbackStates';
+import { selectVideoOfFile } from '../../db/queries/userDataMoves';
+import type { Video } from '../../lib/media/types';
 import { isFinished, isValidPosition, shouldOfferResume } from '../../lib/playback/resume';
 import type { PlaybackPosition } from '../../lib/playback/types';
 import type { ServiceContext } from '../context';
+import type { AppEvents } from '../events';
 
 /** Reads the saved position of a video, and writes the last recorded one on request. */
 export class PositionRecorder {
   private unsavedPosition: PlaybackPosition | null = null;
   private lastSave = Promise.resolve();
+  private contentKey: string;
 
   constructor(
     private readonly context: ServiceContext,
-    private readonly contentKey: string,
-  ) {}
+    private readonly video: Video,
+  ) {
+    this.contentKey = video.contentKey;
+  }
+
+  /** Follows the video through renames and reclassifications until the returned function is called. */
+  followContentKey(): () => void {
+    const { adapters, events } = this.context;
+    const handleChange = ({ newKeysByOldKey }: AppEvents['contentKeysChanged']): void => {
+      this.lastSave = this.lastSave
+        .then(() => this.updateContentKey(newKeysByOldKey))
+        .catch((error: unknown) =>
+          adapters.logError('Following a changed contentKey failed', error),
+        );
+    };
+    events.on('contentKeysChanged', handleChange);
+    return () => events.off('contentKeysChanged', handleChange);
+  }
 
   /** Resolves to null when playback should begin at the start. It does not reject. */
   async loadResumePosition(): Promise<PlaybackPosition | null> {
@@ -36,8 +56,10 @@ export class PositionRecorder {
     if (position === null) return this.lastSave;
     this.unsavedPosition = null;
     const { adapters, database, events } = this.context;
-    const state = { ...position, contentKey: this.contentKey, finished: isFinished(position) };
-    this.lastSave = saveLocalPlaybackState(database, state).then(
+    const state = { ...position, finished: isFinished(position) };
+    const saveState = (): Promise<void> =>
+      saveLocalPlaybackState(database, { ...state, contentKey: this.contentKey });
+    this.lastSave = this.lastSave.then(saveState).then(
       () => events.emit('playbackStateChanged', { origin: 'local' }),
       (error: unknown) => {
         this.unsavedPosition ??= position;
@@ -45,5 +67,15 @@ export class PositionRecorder {
       },
     );
     return this.lastSave;
+  }
+
+  private async updateContentKey(newKeysByOldKey: ReadonlyMap<string, string>): Promise<void> {
+    const newKey = newKeysByOldKey.get(this.contentKey);
+    if (newKey === undefined) return;
+    // The change may concern another version, so the file that is playing decides.
+    const { file } = this.video;
+    const video =
+      file && (await selectVideoOfFile(this.context.database, file, [this.contentKey, newKey]));
+    this.contentKey = video?.contentKey ?? newKey;
   }
 }

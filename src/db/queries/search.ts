@@ -73,9 +73,12 @@ async function createVideoMatchCondition(
   words: string[],
 ): Promise<SQL | undefined> {
   const isMatch = containsWords(words);
+  // The innermost query selects only `id`, so that the title index covers it.
   const rows = await database.values<[number]>(sql`
-    select id from ${mediaItems} where contentKey in (
-      select contentKey from ${mediaItems} where type = ${type} and isPrimary = 0 and ${isMatch}
+    select id from ${mediaItems} where isPrimary and not (${isMatch}) and contentKey in (
+      select contentKey from ${mediaItems} where id in (
+        select id from ${mediaItems} where type = ${type} and isPrimary = 0 and ${isMatch}
+      )
     )
   `);
   // The ID test slows the scan by a third, so it is left out when the list is empty.

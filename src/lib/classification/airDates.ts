@@ -26,6 +26,10 @@ const DATE_FORMATS: [RegExp, number[]][] = [
     pattern`\b([0-3]?\d)(?:st|nd|rd|th)?[\s.](${MONTH_NAMES.join('|')})[a-z]*[\s.](${YEAR})\b`,
     [3, 2, 1],
   ],
+  [
+    pattern`\b(${MONTH_NAMES.join('|')})[a-z]*[\s.]([0-3]?\d)(?:st|nd|rd|th)?,?[\s.](${YEAR})\b`,
+    [3, 1, 2],
+  ],
 ];
 const SHORT_DATE_FORMAT: [RegExp, number[]] = [pattern`\b([0-3]\d)([01]\d)([0-3]\d)\b`, [1, 2, 3]];
 

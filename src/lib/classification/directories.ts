@@ -6,6 +6,7 @@ import {
   EXTRAS_PATTERN,
   GENERIC_PATTERN,
   LIBRARY_PATTERNS,
+  MOVIE_GENRE_PATTERN,
   PERSONAL_PATTERN,
   TRANSPARENT_PATTERN,
 } from './directoryNames';
@@ -29,6 +30,8 @@ export interface DirectoryContext {
   isAnime: boolean;
   /** The nearest directory whose name can be the title of a show. */
   show: TitleAndYear | null;
+  /** Whether `show` is inside another such directory, as a story arc or a show in a genre is. */
+  isNested: boolean;
   season: number | null;
   /** Set when `season` comes from a bare number, which can also be a title such as "24". */
   isSeasonGuessed: boolean;
@@ -53,6 +56,7 @@ function createContext({
     isPersonal,
     isAnime,
     show: null,
+    isNested: false,
     season: null,
     isSeasonGuessed: false,
     episodeMarker: null,
@@ -99,7 +103,8 @@ function parseSeasonDirectory(text: string, parent: DirectoryContext): Directory
     ? { title: String(parent.season), year: null }
     : parent.show;
   const show = named.title === '' || named.title === parentShow?.title ? parentShow : named;
-  return { ...createContext(parent), show, season: marker.season, episodeMarker };
+  const isNested = show === parentShow ? parent.isNested : parent.show !== null;
+  return { ...createContext(parent), show, isNested, season: marker.season, episodeMarker };
 }
 
 function extendContext(
@@ -114,7 +119,7 @@ function extendContext(
   const namedLibrary = LIBRARY_PATTERNS.find(([, candidate]) => candidate.test(text))?.[0];
   if (namedLibrary) {
     const isAnime = /anime|アニメ/i.test(text);
-    const isMovieGenre = library === 'movies' && isAnime;
+    const isMovieGenre = library === 'movies' && (isAnime || /cartoons/i.test(text));
     const keepsLibrary = correction !== null || library === 'homeVideos' || isMovieGenre;
     return createContext({
       library: keepsLibrary ? library : namedLibrary,
@@ -124,6 +129,8 @@ function extendContext(
   if (parent.isExtras || TRANSPARENT_PATTERN.test(text)) return parent;
   if (library === null && PERSONAL_PATTERN.test(text))
     return createContext({ library, isPersonal: true });
+  if (library === null && !parent.isPersonal && MOVIE_GENRE_PATTERN.test(text))
+    return createContext({ library: 'movies' });
   if (library !== 'tv' && GENERIC_PATTERN.test(text)) return createContext(parent);
   if (isExtrasDirectory(text, parent)) return { ...parent, isExtras: true };
 
@@ -138,6 +145,7 @@ function extendContext(
   return {
     ...createContext(parent),
     show: parseShowTitle(text),
+    isNested: parent.show !== null,
     movie: parseMovieDirectory(name, library),
   };
 }

@@ -21,15 +21,20 @@ export const LIBRARY_PATTERNS: [LibraryKind, RegExp][] = [
     'tv',
     pattern`^${QUALIFIER}(?:
     tv\s?\d? | (?:tv${SEPARATOR}?)?(?:shows|s[eé]ries?|serien|serier|seriale?s?) | s[eé]ries?\stv | television | animes? |
+    recorded${SEPARATOR}tv | cartoons |
     сериалы | 电视剧 | 電視劇 | ドラマ | アニメ | 드라마
   )${QUALITY_SUFFIX}$`,
   ],
 ];
 
+/** `Christmas Movies`. It counts only outside other libraries, where it could be a title. */
+export const MOVIE_GENRE_PATTERN = pattern`^(?!family|our|holiday|vacation|wedding|baby|i?phone|gopro|drone|camera|super|\d+mm)
+  [^\s.]+\s(?:movies|films)$`;
+
 /** Where people keep their own recordings. */
 export const PERSONAL_PATTERN = pattern`^(?:
   dcim | camera(?:\s(?:roll|uploads))? | family | photos | pictures | i?phone | gopro | drone | holidays? | vacations? |
-  avchd | whatsapp.*
+  avchd | whatsapp.* | (?:samsung\s)?(?:samsung|galaxy)\ss\d\d?
 )$`;
 
 /** Names that are not a title. */

@@ -93,12 +93,15 @@ export const COMPACT_NUMBER_PATTERNS = [
   pattern`(?:^|(?<!-)[\s.])(?!${YEAR}|720|1080|0\d\d\b)(0?[1-9]|[1-9]\d)(0[1-9]|[12]\d)(?=[\s.-]|$)`,
 ];
 
-/** `Title 4` and `Part 4`, which count only in a season's directory. */
+/** `1905` and `2005`, which are years anywhere but in season 19 and 20. */
+export const YEAR_LIKE_NUMBER_PATTERNS = [pattern`(?:^|[\s.])(19|20)([0-3]\d)(?=\s-\s|$)`];
+
+/** `Title 4` and `Part 4`, which count only in the directory of a season or a show. */
 export const SINGLE_DIGIT_PATTERNS = [pattern`(?:^|[\s.-])(?:(?:part|pt)[\s.]?)?()(\d)$`];
 
 /** What can follow an episode number to name a further episode. Groups 1 and 3 repeat the season. */
 const NEXT_EPISODE_PATTERN = pattern`^(?:v\d)?(?:
-  (?:[\s.&+-]{0,3}|\sto\s) (?:s(\d{1,4})[\s.]?)? ep?(\d{1,5})(?!\d) |
+  (?:[\s.,&+-]{0,3}|\sto\s) (?:s(\d{1,4})[\s.]?)? ep?(\d{1,5})(?!\d) |
   [\s.&+-]{0,3} (\d{1,4})?x e?(?!26[45])(\d{1,3})(?!\d) |
   (?:[-+~&]|\s(?:[&+~]|and|en|et|und)\s)(\d{1,4})${NUMBER_END}(?!\.\d\b|[\s-]bit) |
   [\s.](\d\d)(?=\.[a-z]|\s[-[]|$)

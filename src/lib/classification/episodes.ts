@@ -1,3 +1,4 @@
+import { normalizeSearchText } from '../text/normalize';
 import type { DirectoryContext } from './directories';
 import { splitSeasonFromEpisode, type EpisodeMarker } from './episodeMarkers';
 import { findPart } from './parts';
@@ -70,7 +71,22 @@ function parsePrefix({ prefix, season }: EpisodeMarker): {
   return { show: parseShowTitle(seasonMarker.prefix), season: season ?? seasonMarker.season };
 }
 
-export function describeEpisode({ directory }: VideoFile, marker: EpisodeMarker): Classification {
+/** In `TV/Show/Season 1/The Storm - S01E02`, the text before the marker titles the episode. */
+function isEpisodeTitleFirst({ directory, library }: VideoFile, marker: EpisodeMarker): boolean {
+  const { show, season, isNested } = directory;
+  if (library !== 'tv' || show === null || season === null || isNested) return false;
+  if (marker.suffix !== '' || !marker.prefix.endsWith(' - ')) return false;
+  const showWords = normalizeSearchText(show.title).split(' ');
+  return !normalizeSearchText(marker.prefix)
+    .split(' ')
+    .some((word) => word !== 'the' && showWords.includes(word));
+}
+
+export function describeEpisode(file: VideoFile, foundMarker: EpisodeMarker): Classification {
+  const { directory } = file;
+  const marker = isEpisodeTitleFirst(file, foundMarker)
+    ? { ...foundMarker, prefix: '', suffix: ` ${foundMarker.prefix}` }
+    : foundMarker;
   const parsed = parsePrefix(marker);
   // "[Group] 05 - Title" has no other place for the show.
   const isTitleLast =
@@ -83,7 +99,11 @@ export function describeEpisode({ directory }: VideoFile, marker: EpisodeMarker)
   const { episode, endEpisode } =
     season === null || marker.season !== null ? marker : splitSeasonFromEpisode(marker, season);
   // Each disc, each kind of special and each story arc can count from 1.
-  const isArc = season === null && parsed.show.title === '' && !isTitleLast;
+  const isNamedByDirectory = parsed.show.title === '' && !isTitleLast;
+  const isInSubdirectory =
+    directory.isNested &&
+    createTitleKey(directory.show?.title ?? '') !== createTitleKey(show.title);
+  const isArc = season === null && (isNamedByDirectory || isInSubdirectory);
   const isNumberedLocally =
     marker.season === null &&
     marker.airDate === null &&

@@ -7,8 +7,8 @@ const EXTRA_WORD = fragment`(?:trailer|sample|teaser|featurette)`;
 /** The other suffixes of Plex and Jellyfin. They are common words, so they need a dash. */
 const EXTRA_SUFFIX = fragment`(?:behindthescenes|deleted(?:scene)?|interview|scene|short|clip|extra|other)`;
 
-/** `sample`, a DVD menu, and the opening and ending of an anime without credits. */
-const STANDALONE_PATTERN = pattern`^${EXTRA_WORD}[\s-]?\d*$ | ^sample-\w | ^(?:video\sts|vts\s\d\d\s0)$ | \bnc(?:op|ed)\s?\d*\b`;
+/** `sample`, a DVD menu, a release group's advertisement, and the opening and ending of an anime without credits. */
+const STANDALONE_PATTERN = pattern`^${EXTRA_WORD}[\s-]?\d*$ | ^sample-\w | ^(?:rarbg(?:\.com)?|etrg)$ | ^(?:video\sts|vts\s\d\d\s0)$ | \bnc(?:op|ed)\s?\d*\b`;
 const LABEL_PATTERN = pattern`[\s.([-]${EXTRA_WORD}[\s.]?\d?(?:[\])]|[\s.-]*$) | (?<=\S)-${EXTRA_SUFFIX}\d*$`;
 const YEAR_PATTERN = pattern`.\b${YEAR}\b`;
 /** `S01-x01`, the bonus features of a season. */

@@ -11,12 +11,13 @@ import {
   SEASON_AND_EPISODE_PATTERNS,
   SINGLE_DIGIT_PATTERNS,
   splitSeasonFromEpisode,
+  YEAR_LIKE_NUMBER_PATTERNS,
   type EpisodeMarker,
 } from './episodeMarkers';
 import { findAirDateMarker } from './airDates';
 import { pattern, YEAR } from './patterns';
 import { hasBroadcastTag, hasSourceTag } from './releaseTags';
-import { findBracketedYear } from './titles';
+import { createTitleKey, findBracketedYear } from './titles';
 import { isInShow, type VideoFile } from './videoFile';
 
 // Each function finds one kind of episode marker, where the file's context makes it credible.
@@ -114,6 +115,8 @@ function findBareNumber(file: VideoFile): EpisodeMarker | null {
 export function findNumberInSeason(file: VideoFile): EpisodeMarker | null {
   const { season } = file.directory;
   if (season === null || !isInShow(file)) return null;
+  const yearLikeMarker = findEpisodeMarker(getTextBeforeTags(file), YEAR_LIKE_NUMBER_PATTERNS);
+  if (yearLikeMarker?.season === season) return yearLikeMarker;
   const marker =
     findBareNumber(file) ?? findEpisodeMarker(getTextBeforeTags(file), SINGLE_DIGIT_PATTERNS);
   if (marker?.prefix === '' && marker.season !== null && marker.season !== season) {
@@ -142,6 +145,18 @@ export function findCompactNumber(file: VideoFile): EpisodeMarker | null {
   const isInTitle =
     marker.prefix === '' ? directory.show === null : /^[\s.]\d\d\b/.test(marker.suffix);
   return isInTitle ? null : marker;
+}
+
+/** Outside a TV library, `Rome/Rome 01.mp4` is a home video, so only a rip qualifies. */
+export function findNumberAfterShowTitle(file: VideoFile): EpisodeMarker | null {
+  const { directory, library, isRipContainer } = file;
+  if (directory.show === null || !canBeLooseEpisode(file)) return null;
+  if (library !== 'tv' && (!isRipContainer || directory.movie !== null)) return null;
+  const marker =
+    findBareNumber(file) ??
+    (library === 'tv' ? findEpisodeMarker(getTextBeforeTags(file), SINGLE_DIGIT_PATTERNS) : null);
+  if (!marker || YEAR_PATTERN.test(marker.suffix)) return null;
+  return createTitleKey(marker.prefix) === createTitleKey(directory.show.title) ? marker : null;
 }
 
 export function findAbsoluteNumber(file: VideoFile): EpisodeMarker | null {

@@ -14,6 +14,9 @@ const SEQUENCE_PATTERN = pattern`(?:^|[\s.(-])(?:t?\d{1,2}|[a-d])\)?$ | \b(?:vol
 /** `group-title-1080p`, the abbreviated file name in the directory of a release. */
 const SCENE_FILE_PATTERN = /^[a-z\d]+-[a-z\d.-]+$/;
 
+/** What marks another video even in a release name: a bonus feature, or the letter of a part. */
+const OTHER_VIDEO_PATTERN = pattern`\b(?:making[\s.]of|behind[\s.]the[\s.]scenes|extras|bonus)\b | [\s.-][a-d]$`;
+
 function isSameTitle(fileTitle: string, directoryTitle: string): boolean {
   return (
     PLACEHOLDER_PATTERN.test(fileTitle) ||
@@ -23,7 +26,10 @@ function isSameTitle(fileTitle: string, directoryTitle: string): boolean {
 
 /** `Wedding (2015) - Speeches` is another video than `Wedding (2015)`, while an edition is not. */
 function hasUnknownLabel(suffix: string): boolean {
-  const label = cleanTitle(suffix.slice(0, findTagIndex(suffix)));
+  if (OTHER_VIDEO_PATTERN.test(suffix)) return true;
+  const label = cleanTitle(
+    suffix.slice(0, findTagIndex(suffix)).replace(/^\s*\[([a-z ]+)\]$/i, '$1'),
+  );
   if (label === '' || hasSourceTag(suffix)) return false;
   return !hasEditionOrLanguageTag(label) && !/\b(?:cut|edition|version)\b/i.test(label);
 }
@@ -34,7 +40,8 @@ function describeMovieByDirectory(
   fileTitle: string,
 ): Classification {
   const { text } = name;
-  const isNamedAfterMovie = isSameTitle(fileTitle, movie.title) || isSameTitle(text, movie.title);
+  const isNamedAfterMovie =
+    isSameTitle(fileTitle, movie.title) || isSameTitle(text.slice(0, name.tagIndex), movie.title);
   const isOnlyVideo =
     directory.movie?.isRelease === true &&
     !DISC_STREAM_PATTERN.test(text) &&
@@ -61,9 +68,14 @@ export function describeMovie(file: VideoFile): Classification {
   const movie = directory.movie ?? (isUntitled && parsed.year === null ? directory.show : null);
   const isSceneFile = directory.movie?.isRelease === true && SCENE_FILE_PATTERN.test(name.text);
 
+  // The year can be a part of the directory's title.
+  const nameBeforeTags = name.text.slice(0, name.tagIndex);
   if (
     movie &&
-    (parsed.year === null || title === '' || isSceneFile || isSameTitle(name.text, movie.title))
+    (parsed.year === null ||
+      title === '' ||
+      isSceneFile ||
+      isSameTitle(nameBeforeTags, movie.title))
   ) {
     const classification = describeMovieByDirectory(file, movie, title);
     return { ...classification, part: part ?? classification.part };
@@ -75,7 +87,10 @@ export function describeMovie(file: VideoFile): Classification {
     year: parsed.year,
     part,
     isAmbiguous:
-      parsed.year === null || title === '' || (part === null && hasUnknownLabel(parsed.suffix)),
+      parsed.year === null ||
+      title === '' ||
+      (directory.isPersonal && !name.hasTags) ||
+      (part === null && hasUnknownLabel(parsed.suffix)),
   });
 }
 
@@ -91,7 +106,12 @@ export function isMovieRelease({ name, directory, isRipContainer }: VideoFile): 
   if (directory.isPersonal) return hasSourceTag(name.text);
   const wordCount = name.text.includes(' ') ? 0 : name.text.split('.').length;
   const isDotted = wordCount >= (isRipContainer ? 2 : 3);
-  return name.hasTags || isDotted || hasEditionOrLanguageTag(suffix.replace(/\b(?:4k|hd)\b/gi, ''));
+  return (
+    name.hasTags ||
+    isDotted ||
+    (isRipContainer && suffix === '') ||
+    hasEditionOrLanguageTag(suffix.replace(/\b(?:4k|hd)\b/gi, ''))
+  );
 }
 
 /** `Holiday (2019)/beach.mp4` is not a movie, so the file's name must agree with its directory. */

@@ -15,6 +15,9 @@ export interface Name {
 const DOMAIN = fragment`(?:www[\s.][\w-]+(?:[\s.][a-z]{2,6}){1,2} | [\w-]+\.(?:com|org|net))`;
 const WEBSITE_PREFIX_PATTERN = pattern`^(?: [[({]\s*${DOMAIN}\s*[\])}][\s.-]* | ${DOMAIN}\s+-+\s+ )`;
 const GROUP_PREFIX_PATTERN = pattern`^(?:\[(?!${YEAR}\]|s?\d\d?[ex]\d)[^\]]*\][\s.★-]*)+`;
+/** The Chinese or Japanese title that a release puts before the English one. */
+const CJK_TITLE_PREFIX_PATTERN =
+  /^[\u3040-\u30ff\u4e00-\u9fff]+\d?\.(?=[A-Z][a-z]+\.)(?!Season|Ep|Part|Vol|Blu)/;
 const BRACKETED_FIELD_PATTERN = /\[([^\]]*)\]/g;
 const CHECKSUM_PATTERN = /[[(][\dA-F]{8}[\])]/i;
 const NON_ASCII_PATTERN = /[^\x20-\x7e]/;
@@ -68,7 +71,8 @@ export function parseName(rawName: string): Name {
   const fullText = normalizePunctuation(rawName)
     .replace(separatorPattern, ' ')
     .trim()
-    .replace(WEBSITE_PREFIX_PATTERN, '');
+    .replace(WEBSITE_PREFIX_PATTERN, '')
+    .replace(CJK_TITLE_PREFIX_PATTERN, '');
   const prefix = GROUP_PREFIX_PATTERN.exec(fullText)?.[0] ?? '';
   const remainder = fullText.slice(prefix.length);
   const isTitleInPrefix =

@@ -1,7 +1,7 @@
 import { pattern, SEPARATOR } from './patterns';
 
 const PART_PATTERN = pattern`
-  (?<![a-z])(?:cd|dis[ck]|part|pt|teil|dvd(?![59]))${SEPARATOR}?(\d{1,2}|[a-d]|i{1,3}|iv|one|two|three)(?![\da-np-z]) |
+  (?<![a-z])(?:cd|dis[ck]|part|pt|teil|vol(?:ume)?|dvd(?![59]))${SEPARATOR}?(\d{1,2}|[a-d]|i{1,3}|iv|one|two|three)(?![\da-np-z]) |
   \b(\d)[\s.]?of[\s.]?\d\b | ^vts\s\d\d\s(\d)$
 `;
 /** At the end of a title without a year. "The Godfather Part 2" is a title, so it needs a dash. */

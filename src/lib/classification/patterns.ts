@@ -13,8 +13,8 @@ export const YEAR = fragment`(?:19\d\d|20[0-3]\d)`;
 export const SEPARATOR = fragment`[\s.-]`;
 
 export const SEASON_WORD = fragment`(?:
-  seasons? | series | saison | staffel | temporada | temp? | stagione | seizoen | s[aä]song | s[æe]song? |
-  sezona? | kausi | [eé]vad | сезон | 시즌 | シーズン
+  seasons? | series | série | saison | staffel | temporada | temp? | stagione | seizoen | s[aä]song | s[æe]song? |
+  sezon(?:a|ul)? | kausi | [eé]vad | musim | сезон | σεζόν | עונה | (?:ال)?موسم | 시즌 | シーズン
 )`;
 
 export const EPISODE_WORD = fragment`(?:

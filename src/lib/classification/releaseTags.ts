@@ -35,6 +35,11 @@ const AMBIGUOUS_TAG_PATTERN = pattern`\b(?:${AMBIGUOUS_TAG}|${LANGUAGE_TAG})\b`;
 const TRAILING_TAG_PATTERN = pattern`[\s.-](?:${AMBIGUOUS_TAG})[\s.-]*$`;
 const TRAILING_TAG_OR_LANGUAGE_PATTERN = pattern`(?:^|[\s.-])(?:${AMBIGUOUS_TAG}|${LANGUAGE_TAG}|web)[\s.-]*$`;
 
+/** Tags in capitals, but words of the title when they are written like this. */
+const TITLE_ENDING_PATTERN = /[\s.](?:Limited|Proper|Internal|Pal)[\s.]*$| 3D $/;
+/** German releases put their language before the year. */
+const LANGUAGE_BEFORE_YEAR_PATTERN = /(?<!\b(?:Good|The))\.(?:German|GERMAN|FRENCH)\.$/;
+
 /** Returns the index of the first technical tag, or the length of `text`. */
 export function findTagIndex(text: string): number {
   const index = text.search(TECHNICAL_TAG_PATTERN);
@@ -52,6 +57,11 @@ export function hasBroadcastTag(text: string): boolean {
 
 export function hasEditionOrLanguageTag(text: string): boolean {
   return AMBIGUOUS_TAG_PATTERN.test(text);
+}
+
+export function removeTagsBeforeYear(text: string): string {
+  if (TITLE_ENDING_PATTERN.test(text)) return text;
+  return removeTrailingTags(text.replace(LANGUAGE_BEFORE_YEAR_PATTERN, ''), false);
 }
 
 /** A language is a tag only when `precedesTag`, because "The Good German" is a title. */

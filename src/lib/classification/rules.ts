@@ -8,6 +8,7 @@ import {
   findCompactNumber,
   findCrossMarker,
   findLabelledNumber,
+  findNumberAfterShowTitle,
   findNumberInSeason,
   findSeasonAndEpisode,
   findSingleEpisodeDirectory,
@@ -83,6 +84,8 @@ export const CLASSIFICATION_RULES: Rule[] = [
   createEpisodeRule(findCompactNumber),
   // [Group] Show - 679 [720p].mkv, TV/Show/05.mkv
   createEpisodeRule(findAbsoluteNumber),
+  // Show/Show 135.mkv, TV/Show/Show Part 3.mkv
+  createEpisodeRule(findNumberAfterShowTitle),
   // Show/Specials/Reunion.mkv, or anything else in a directory that the user marked as TV
   createRule(
     (file) => file.correction === 'tv' || isUnnumberedInSeason(file),

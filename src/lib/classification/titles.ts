@@ -1,6 +1,6 @@
 import { normalizeSearchText } from '../text/normalize';
 import { fragment, pattern, YEAR } from './patterns';
-import { findTagIndex, removeTrailingTags } from './releaseTags';
+import { findTagIndex, removeTagsBeforeYear, removeTrailingTags } from './releaseTags';
 import type { TitleAndYear } from './types';
 
 const ANNOTATION_PATTERN = /\[[^\]]*\]|\{[^}]*\}|[[({][^\])}]*$|\((?:tv|dvd|bd|vhs)\)/gi;
@@ -15,6 +15,9 @@ const BRACKETED_YEAR_PATTERN = pattern`
 `;
 const BARE_YEAR_PATTERN = new RegExp(pattern`(?<![^\s.,([-])${YEAR}(?![^\s.,()[\]-])`, 'g');
 const LEADING_YEAR_PATTERN = pattern`^(${YEAR})\s-\s(?=\D)`;
+const COMPLETE_PACK_PATTERN = pattern`(?:^|[\s.(-]+)(?:the[\s.])?complete(?:[\s.](?:series|collection))?[\s.)-]*$`;
+/** `01 - ` and `3. `, which order the movies of a series. */
+const SORT_PREFIX_PATTERN = pattern`^(?:0\d[\s.)-]+|\d{1,2}(?:\.\s|\s-\s)|\(\d{1,2}\)\s?)(?=[a-z])`;
 const SHOW_YEAR_PATTERN = pattern`[\s.-](${YEAR})[\s.([-]*$`;
 
 /** Removes annotations in brackets and replaces separating dots with spaces. */
@@ -82,8 +85,12 @@ export function parseMovieTitle(text: string, tagIndex: number): MovieTitle {
     .replace(/(?<=\w[\s.])\([^()]+\)[\s.]$/, (title) =>
       /\d/.test(text.charAt(endIndex)) ? '' : title,
     );
+  const title =
+    match?.index === endIndex
+      ? removeTagsBeforeYear(head.replace(SORT_PREFIX_PATTERN, ''))
+      : removeTrailingTags(head, precedesTag);
   return {
-    title: cleanTitle(removeTrailingTags(head, precedesTag)),
+    title: cleanTitle(title),
     year: match?.year ?? null,
     suffix: text.slice(match?.index === endIndex ? match.endIndex : endIndex),
   };
@@ -91,7 +98,7 @@ export function parseMovieTitle(text: string, tagIndex: number): MovieTitle {
 
 /** Reads the text before an episode or season marker, or the name of a show's directory. */
 export function parseShowTitle(text: string): TitleAndYear {
-  const head = text.slice(0, findTagIndex(text));
+  const head = text.slice(0, findTagIndex(text)).replace(COMPLETE_PACK_PATTERN, '');
   const match = findBracketedYear(head) ?? toYearMatch(SHOW_YEAR_PATTERN.exec(head));
   const title = match ? cleanTitle(head.slice(0, match.index)) : '';
   return match && title !== ''

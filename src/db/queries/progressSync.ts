@@ -5,12 +5,17 @@ import { playbackStates, type PlaybackState } from '../schema/playbackStates';
 
 type ProgressEntry = Omit<PlaybackState, 'isSynced'>;
 
-/** The server's limit. A longer key would make it reject the whole batch. */
+// The server's limits. One entry beyond them would make it reject every batch that holds it.
 const MAX_CONTENT_KEY_LENGTH = 640;
+const MAX_DURATION_SEC = 10_000_000;
 
 const { contentKey, positionSec, durationSec, finished, updatedAt, isSynced } = playbackStates;
 const entryColumns = { contentKey, positionSec, durationSec, finished, updatedAt };
-const isPending = and(eq(isSynced, false), sql`length(${contentKey}) <= ${MAX_CONTENT_KEY_LENGTH}`);
+const isPending = and(
+  eq(isSynced, false),
+  sql`length(${contentKey}) <= ${MAX_CONTENT_KEY_LENGTH}`,
+  sql`max(${positionSec}, ${durationSec}) <= ${MAX_DURATION_SEC}`,
+);
 
 /** One JSON parameter holds any number of entries. */
 function selectFromJson(entries: ProgressEntry[]): SQL {

@@ -115,7 +115,10 @@ export function createPhotoService(
 
     async start() {
       // A file that the server would not open gets one more attempt at each launch.
-      await requeueFailedPhotos(database);
+      // A full disk must not prevent the launch, after which the user can free space.
+      await requeueFailedPhotos(database).catch((error: unknown) =>
+        adapters.logError('Requeueing the failed photos failed', error),
+      );
       // It follows both the end of a crawl and the recovery of a server.
       events.on('serversChanged', startIndexing);
       events.on('playerActivityChanged', handlePlayerActivity);

@@ -7,6 +7,11 @@ const ASYNC_QUERY_TIMEOUT_MS = 20_000;
 configure({ asyncUtilTimeout: ASYNC_QUERY_TIMEOUT_MS });
 setUpTests();
 
+// The services do real I/O, so their updates arrive outside `act`; tests await the result instead.
+beforeAll(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
+
 // React Query's cache timers last for minutes, and would keep Jest from exiting.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),

@@ -1,8 +1,4 @@
-import { SmbError } from '../../src/lib/errors/smbError';
-
-export function throwIfCancelled(signal?: AbortSignal): void {
-  if (signal?.aborted) throw new SmbError('cancelled');
-}
+import { SmbError, throwIfAborted } from '../../src/lib/errors/smbError';
 
 /** Settles like `promise`, or rejects with `cancelled` as soon as `signal` aborts. */
 export function waitUnlessCancelled(
@@ -10,18 +6,18 @@ export function waitUnlessCancelled(
   signal?: AbortSignal,
 ): Promise<void> {
   return new Promise((resolve, reject) => {
-    const cancel = (): void => reject(new SmbError('cancelled'));
-    if (signal?.aborted) cancel();
-    signal?.addEventListener('abort', cancel);
+    const rejectAsCancelled = (): void => reject(new SmbError('cancelled'));
+    if (signal?.aborted) rejectAsCancelled();
+    signal?.addEventListener('abort', rejectAsCancelled);
     void Promise.resolve(promise)
       .then(resolve, reject)
-      .finally(() => signal?.removeEventListener('abort', cancel));
+      .finally(() => signal?.removeEventListener('abort', rejectAsCancelled));
   });
 }
 
 /** A `delayMs` of 0 uses no timer, so that it also resolves under Jest's fake timers. */
 export async function waitForDelay(delayMs: number, signal?: AbortSignal): Promise<void> {
-  if (delayMs === 0) return throwIfCancelled(signal);
+  if (delayMs === 0) return throwIfAborted(signal);
   let timer: ReturnType<typeof setTimeout> | undefined;
   const timeout = new Promise<void>((resolve) => (timer = setTimeout(resolve, delayMs)));
   await waitUnlessCancelled(timeout, signal).finally(() => clearTimeout(timer));

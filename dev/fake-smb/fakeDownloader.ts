@@ -1,7 +1,8 @@
-import { SmbError, type SmbErrorCode } from '../../src/lib/errors/smbError';
+import { SmbError, throwIfAborted, type SmbErrorCode } from '../../src/lib/errors/smbError';
+import { isSameVersion } from '../../src/lib/media/fileVersion';
 import type { Downloader, TransferRequest } from '../../src/platform/downloader';
 import type { SmbFileInfo, SmbLocation } from '../../src/platform/smb';
-import { throwIfCancelled, waitForDelay, waitUnlessCancelled } from './delay';
+import { waitForDelay, waitUnlessCancelled } from './delay';
 import type { TransferFileStore } from './transferFileStore';
 
 export interface ChunkSource {
@@ -46,7 +47,7 @@ export class FakeDownloader implements Downloader {
   async transferFile(request: TransferRequest): Promise<void> {
     const { expected, partialPath, offset, signal } = request;
     this.transfers.push(request);
-    throwIfCancelled(signal);
+    throwIfAborted(signal);
     await this.verifySource(request);
     let bytesDone = await this.files.truncateFile(partialPath, offset);
     if (bytesDone < offset) {
@@ -83,8 +84,6 @@ export class FakeDownloader implements Downloader {
 
   private async verifySource({ source, expected }: TransferRequest): Promise<void> {
     const file = await this.source.inspectFile(source);
-    if (file.size !== expected.size || file.modifiedAt !== expected.modifiedAt) {
-      throw new SmbError('sourceChanged');
-    }
+    if (!isSameVersion(file, expected)) throw new SmbError('sourceChanged');
   }
 }

@@ -55,11 +55,6 @@ export class FakeShare {
     this.ensureDirectory(path);
   }
 
-  /** Makes `path` a symbolic link, which SMB lists as a directory with the ID of its target. */
-  addLink(path: string, targetPath: string): void {
-    this.insertNode(path, this.getNode(targetPath));
-  }
-
   /** Keeps size and modification time, as a rename on a server does. */
   move(sourcePath: string, destinationPath: string): void {
     const node = this.getNode(sourcePath);

@@ -120,15 +120,21 @@ export function useSetShowWatched(): UseMutationResult<
   });
 }
 
+function listShareIds(item: LibraryItem): number[] {
+  if (!('video' in item)) return item.shareIds;
+  return item.video.file ? [item.video.file.shareId] : [];
+}
+
 /** An item can play when it is downloaded, or when a server that holds it is online. */
 export function useAvailability(item: LibraryItem): { isDownloaded: boolean; isPlayable: boolean } {
   const downloadedKeys = useDownloadedKeys();
   const unavailableShareIds = useUnavailableShareIds();
   const isDownloaded =
     'video' in item ? downloadedKeys.has(item.video.contentKey) : item.hasDownload;
-  const shareIds = 'video' in item ? [item.video.file?.shareId ?? []].flat() : item.shareIds;
+
   return {
     isDownloaded,
-    isPlayable: isDownloaded || shareIds.some((shareId) => !unavailableShareIds.has(shareId)),
+    isPlayable:
+      isDownloaded || listShareIds(item).some((shareId) => !unavailableShareIds.has(shareId)),
   };
 }

@@ -1,5 +1,6 @@
 import { queryOptions, useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { getFileVersionKey } from '../lib/media/fileVersion';
 import type { RemoteFile } from '../lib/media/types';
 import type { PhotoMetadata } from '../lib/photos/photoFile';
 import type { Rendition } from '../lib/photos/previewChoice';
@@ -9,10 +10,6 @@ import type { CachedImage } from '../services/thumbnails/thumbnailCache';
 import { IMAGE_QUERY_OPTIONS } from './imageQueries';
 import { useServices } from './services';
 
-function getFileKey({ shareId, path, size, modifiedAt }: RemoteFile): unknown[] {
-  return [shareId, path, size, modifiedAt];
-}
-
 function getImageQuery(
   photos: PhotoService,
   file: RemoteFile,
@@ -20,7 +17,7 @@ function getImageQuery(
   priority: RenderPriority,
 ) {
   return queryOptions({
-    queryKey: ['photoImage', rendition, ...getFileKey(file)],
+    queryKey: ['photoImage', rendition, getFileVersionKey(file)],
     queryFn: ({ signal }) => photos.getImage(file, rendition, { priority, signal }),
     meta: { invalidatedBy: ['thumbnailsCleared', 'serverRecovered'] },
     ...IMAGE_QUERY_OPTIONS,
@@ -29,7 +26,7 @@ function getImageQuery(
 
 function getMetadataQuery(photos: PhotoService, file: RemoteFile) {
   return queryOptions({
-    queryKey: ['photoMetadata', ...getFileKey(file)],
+    queryKey: ['photoMetadata', getFileVersionKey(file)],
     queryFn: ({ signal }) => photos.getMetadata(file, signal),
     meta: { invalidatedBy: ['serverRecovered'] },
   });
@@ -107,7 +104,7 @@ export function usePhotoMetadata(
 export function usePhotoCompanions(file: RemoteFile): PhotoCompanions | undefined {
   const { photos } = useServices();
   return useQuery({
-    queryKey: ['photoCompanions', ...getFileKey(file)],
+    queryKey: ['photoCompanions', getFileVersionKey(file)],
     queryFn: () => photos.getCompanions(file),
     meta: { invalidatedBy: ['crawlFinished'] },
   }).data;

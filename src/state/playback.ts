@@ -1,5 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
+import { getFileVersionKey } from '../lib/media/fileVersion';
 import type { Video } from '../lib/media/types';
 import { useServices } from './services';
 
@@ -13,8 +14,8 @@ export function usePrefetchVideo(video: Video | null): void {
   const { playback } = useServices();
   const prefetchVideo = useEffectEvent(() => (video ? playback.prefetchVideo(video) : undefined));
   // A refetched query yields a new `video` object for the same file.
-  const fileIdentity = JSON.stringify(video?.file);
-  useEffect(() => prefetchVideo(), [fileIdentity]);
+  const fileVersionKey = video?.file && getFileVersionKey(video.file);
+  useEffect(() => prefetchVideo(), [fileVersionKey]);
 }
 
 export function useSetWatched(): UseMutationResult<void, Error, WatchedChange> {

@@ -52,11 +52,10 @@ export function invalidateOnEvents(queryClient: QueryClient, events: EventBus): 
   function invalidateQueries(eventName: EventName): void {
     const predicate = (query: Query): boolean =>
       query.meta?.invalidatedBy.includes(eventName) ?? false;
-    for (const query of queryClient
+    const fetchingQueries = queryClient
       .getQueryCache()
-      .findAll({ predicate, fetchStatus: 'fetching' })) {
-      outdatedFetches.add(query);
-    }
+      .findAll({ predicate, fetchStatus: 'fetching' });
+    for (const query of fetchingQueries) outdatedFetches.add(query);
     void queryClient.invalidateQueries({ predicate, fetchStatus: 'idle' });
   }
 

@@ -1,7 +1,7 @@
 import { printJson, runWithShare, type Command } from '../command';
 
-export const runCommand: Command = (args) =>
-  runWithShare(args, async ({ adapters, photos, servers }, file) => {
+export const runCommand: Command = (commandArguments) =>
+  runWithShare(commandArguments, async ({ adapters, photos, servers }, file) => {
     const fileInfo = await servers.runAtPath(file, (location) =>
       adapters.smb.getFileInfo(location),
     );

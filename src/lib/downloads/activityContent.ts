@@ -1,5 +1,5 @@
 import type { DownloadActivityContent } from '../../platform/downloadActivity';
-import { formatDuration, joinDetails } from '../format/units';
+import { joinDetails } from '../format/units';
 import { getVideoLabels } from '../format/videoLabels';
 import {
   getBytesDone,
@@ -8,7 +8,7 @@ import {
   isScheduled,
   sumBy,
 } from './progress';
-import { formatPercentage, getStatusText } from './statusText';
+import { formatPercentage, formatTransferTimeLeft, getStatusText } from './statusText';
 import type { QueueSnapshot } from './types';
 
 export const SUSPENDED_SUBTITLE = 'Paused · Open Homereel to continue';
@@ -44,7 +44,7 @@ export function getActivityContent(
   const subtitle = joinDetails([
     batch.length > 1 && `${doneCount + 1} of ${batch.length}`,
     formatPercentage(bytesDone, bytesTotal),
-    bytesPerSec && `${formatDuration(Math.max(1, (bytesTotal - bytesDone) / bytesPerSec))} left`,
+    bytesPerSec && formatTransferTimeLeft(bytesTotal - bytesDone, bytesPerSec),
   ]);
   return { ...content, phase: 'transferring', subtitle };
 }

@@ -17,7 +17,7 @@ export function getRowLabels(download: Download, isWatched: boolean): RowLabels 
       bytesDone > 0
         ? `${formatPercentage(bytesDone, bytesTotal)} of ${formatBytes(bytesTotal)}`
         : formatBytes(bytesTotal);
-    // A year alone does not earn a line.
+    // A subtitle that would hold only the year is omitted.
     const { title, subtitle } = getVideoLabels(
       video.part === null ? { ...video, year: null } : video,
     );
@@ -29,14 +29,18 @@ export function getRowLabels(download: Download, isWatched: boolean): RowLabels 
   }
 
   // The heading of its group already names the show.
-  const number =
+  const numberLabel =
     video.showTitle === null ? getVideoLabels(video).subtitle : formatEpisodeNumber(video);
-  const length = isWatched
+  const durationLabel = isWatched
     ? 'Watched'
     : video.durationSec !== null && formatDuration(video.durationSec);
   return {
     title: video.title,
     subtitle: '',
-    statusText: joinDetails([number !== video.title && number, length, formatBytes(bytesTotal)]),
+    statusText: joinDetails([
+      numberLabel !== video.title && numberLabel,
+      durationLabel,
+      formatBytes(bytesTotal),
+    ]),
   };
 }

@@ -25,14 +25,21 @@ export function formatByteProgress(bytesDone: number, bytesTotal: number): strin
     : formatBytes(bytesTotal);
 }
 
+/** `2 min left`, and never less than 1 s. */
+export function formatTransferTimeLeft(remainingByteCount: number, bytesPerSec: number): string {
+  return `${formatDuration(Math.max(1, remainingByteCount / bytesPerSec))} left`;
+}
+
 /** `38 MB/s · 2 min left`, or an empty string while the rate is unknown. */
 export function formatRateAndTimeLeft(
   remainingByteCount: number,
   bytesPerSec: number | null,
 ): string {
   if (!bytesPerSec) return '';
-  const remainingSec = Math.max(1, remainingByteCount / bytesPerSec);
-  return joinDetails([`${formatBytes(bytesPerSec)}/s`, `${formatDuration(remainingSec)} left`]);
+  return joinDetails([
+    `${formatBytes(bytesPerSec)}/s`,
+    formatTransferTimeLeft(remainingByteCount, bytesPerSec),
+  ]);
 }
 
 export function getStatusText({ status, error, serverName }: Download): string {

@@ -35,3 +35,7 @@ export class SmbError extends Error {
 export function getErrorCode(error: unknown): SmbErrorCode {
   return error instanceof SmbError ? error.code : 'failed';
 }
+
+export function throwIfAborted(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) throw new SmbError('cancelled');
+}

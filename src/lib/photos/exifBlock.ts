@@ -42,20 +42,25 @@ export function encodeIfd(
   ifdOffset: number,
   isLittleEndian: boolean,
 ): Uint8Array {
-  const encode = (value: number, byteLength: number): number[] =>
+  const encodeNumber = (value: number, byteLength: number): number[] =>
     encodeInteger(value, byteLength, isLittleEndian);
   const longValues: ArrayLike<number>[] = [];
   let valueOffset = ifdOffset + 2 + fields.length * IFD_ENTRY_LENGTH + 4;
   const entries = fields.flatMap(({ tag, type, count, value }) => {
-    const entryHeader = [encode(tag, 2), encode(type, 2), encode(count, 4)];
+    const entryHeader = [encodeNumber(tag, 2), encodeNumber(type, 2), encodeNumber(count, 4)];
     if (value.length <= INLINE_VALUE_LENGTH)
       return [...entryHeader, value, new Uint8Array(INLINE_VALUE_LENGTH - value.length)];
-    const pointer = encode(valueOffset, 4);
+    const pointer = encodeNumber(valueOffset, 4);
     longValues.push(value);
     valueOffset += value.length;
     return [...entryHeader, pointer];
   });
-  return concatenateBytes([encode(fields.length, 2), ...entries, encode(0, 4), ...longValues]);
+  return concatenateBytes([
+    encodeNumber(fields.length, 2),
+    ...entries,
+    encodeNumber(0, 4),
+    ...longValues,
+  ]);
 }
 
 function encodeTiff(

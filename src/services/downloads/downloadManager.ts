@@ -89,7 +89,7 @@ export class DownloadManager {
     }
   }
 
-  /** Updates the server names, and the blocks that a removal or a rejected login has overtaken. */
+  /** Updates the server names, and the block of a server that was removed or rejects the login. */
   async refreshServers(): Promise<void> {
     const servers = await this.context.servers.listServers();
     this.publisher.setServerNames(new Map(servers.map(({ id, displayName }) => [id, displayName])));

@@ -13,7 +13,7 @@ export function subscribeToEvents(
       .catch((error: unknown) => adapters.logError('Updating the downloads failed', error));
   }
 
-  /** A burst of events, as during a crawl, waits in line as one command. */
+  /** A burst of events, as during a crawl, is coalesced into one queued command. */
   function createHandler(command: () => void | Promise<void>): () => void {
     let isWaiting = false;
     return () => {

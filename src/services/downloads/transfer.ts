@@ -4,6 +4,7 @@ import { getDownloadDirectory, getPartialPath, getVideoPath } from '../../lib/do
 import { RESERVED_BYTE_COUNT } from '../../lib/downloads/progress';
 import type { TransferOutcome } from '../../lib/downloads/queue';
 import { getErrorCode, SmbError } from '../../lib/errors/smbError';
+import { isSameVersion } from '../../lib/media/fileVersion';
 import type { RemoteFile } from '../../lib/media/types';
 import type { ServiceContext } from '../context';
 import { copyFile } from './copyFile';
@@ -86,7 +87,7 @@ export class Transfer {
         `freeBytes ${freeBytes} is too few for size ${source.size} from offset ${offset}`,
       );
     }
-    // Awaited, so that no record ever vouches for bytes that this attempt overwrites.
+    // Awaited, so that the saved `bytesDone` never covers bytes that this attempt overwrites.
     await this.updateRecord({
       source,
       serverId: this.serverId,
@@ -125,9 +126,9 @@ export class Transfer {
     this.serverId = share.serverId;
   }
 
-  private async getVerifiedOffset({ size, modifiedAt }: RemoteFile): Promise<number> {
+  private async getVerifiedOffset(currentSource: RemoteFile): Promise<number> {
     const { id, source, bytesDone } = this.record;
-    if (size !== source.size || modifiedAt !== source.modifiedAt) return 0;
+    if (!isSameVersion(currentSource, source)) return 0;
     const partialFile = getDocumentPath(getPartialPath(id, 'video'));
     return Math.min(bytesDone, (await this.context.adapters.files.getFileSize(partialFile)) ?? 0);
   }

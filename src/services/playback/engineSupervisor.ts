@@ -17,7 +17,7 @@ import type { VideoEngineEvent } from '../../platform/video';
 import type { MediaInput, Sidecar } from './mediaInput';
 import type { PlayerPhase, PlayerStore } from './playerState';
 
-/** Playback this far past a reconnection proves it, and permits another. */
+/** After this much playback, a reconnection counts as successful and another is allowed. */
 const RECOVERED_AFTER_SEC = 5;
 
 interface SupervisorOptions {
@@ -64,7 +64,7 @@ export class EngineSupervisor {
     this.loadEngine();
   }
 
-  /** Starts again with every remedy available. */
+  /** Resets the recovery state, so that a reconnection and software decoding are tried again. */
   retry(): Promise<void> {
     this.usesHardwareDecoding = this.options.usesHardwareDecoding;
     this.reconnectedAtSec = null;

@@ -9,6 +9,7 @@ import {
 } from '../../lib/playback/sidecarNames';
 import type { SmbEntry } from '../../platform/smb';
 import type { ServiceContext } from '../context';
+import { listAllEntries } from '../servers/listAllEntries';
 
 /** Subtitles are read into memory; a larger file is not a text subtitle. */
 const MAX_SUBTITLE_BYTES = 32 * 1024 * 1024;
@@ -27,16 +28,9 @@ export async function listSidecarSubtitles(
   const { shareId } = file;
 
   function listEntries(path: string): Promise<SmbEntry[]> {
-    return servers.runAtPath({ shareId, path }, async (directory) => {
-      const entries: SmbEntry[] = [];
-      let cursor: number | undefined;
-      do {
-        const page = await adapters.smb.list(directory, { cursor, signal });
-        entries.push(...page.entries);
-        cursor = page.nextCursor ?? undefined;
-      } while (cursor !== undefined);
-      return entries;
-    });
+    return servers.runAtPath({ shareId, path }, (directory) =>
+      listAllEntries(adapters.smb, directory, { signal }),
+    );
   }
 
   /** An unreadable subdirectory must not hide the subtitles beside the video. */
@@ -48,14 +42,12 @@ export async function listSidecarSubtitles(
   }
 
   function selectSubtitles(path: string, entries: SmbEntry[]): RemoteFile[] {
-    return entries
-      .filter(isSubtitleFile)
-      .map(({ name, size, modifiedAt }) => ({
-        shareId,
-        path: joinPath(path, name),
-        size,
-        modifiedAt,
-      }));
+    return entries.filter(isSubtitleFile).map(({ name, size, modifiedAt }) => ({
+      shareId,
+      path: joinPath(path, name),
+      size,
+      modifiedAt,
+    }));
   }
 
   const parentPath = getParentPath(file.path);

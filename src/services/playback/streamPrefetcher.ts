@@ -1,3 +1,4 @@
+import { getFileVersionKey } from '../../lib/media/fileVersion';
 import type { RemoteFile, Video } from '../../lib/media/types';
 import type { SmbStream } from '../../platform/smb';
 import type { PlaybackContext } from './playbackContext';
@@ -10,10 +11,6 @@ interface Prefetch {
   file: RemoteFile;
   holderCount: number;
   stream: PendingStream | null;
-}
-
-function getFileKey({ shareId, path, size, modifiedAt }: RemoteFile): string {
-  return `${shareId}:${size}:${modifiedAt}:${path}`;
 }
 
 /**
@@ -49,7 +46,7 @@ export class StreamPrefetcher {
 
   /** The caller owns the stream and must close it, which also frees its read-ahead. */
   async takeStream(file: RemoteFile, signal: AbortSignal): Promise<SmbStream> {
-    const prefetch = this.prefetches.get(getFileKey(file));
+    const prefetch = this.prefetches.get(getFileVersionKey(file));
     const pendingStream = prefetch?.stream;
     if (prefetch) prefetch.stream = null;
     for (const other of this.prefetches.values()) void this.closePrefetch(other);
@@ -76,7 +73,7 @@ export class StreamPrefetcher {
 
   private holdPrefetch({ contentKey, file }: Video, startsAtOnce: boolean): () => void {
     if (file === null) return () => undefined;
-    const key = getFileKey(file);
+    const key = getFileVersionKey(file);
     const prefetch = this.prefetches.get(key) ?? { contentKey, file, holderCount: 0, stream: null };
     this.prefetches.set(key, prefetch);
     prefetch.holderCount += 1;

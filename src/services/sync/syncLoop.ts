@@ -21,7 +21,7 @@ export class SyncLoop {
 
   private readonly mutex = new Mutex();
   private queuedExchange: Promise<void> | undefined;
-  private unsubscribeFunctions: (() => void)[] = [];
+  private unsubscribers: (() => void)[] = [];
   private closeSocket: (() => void) | undefined;
   private reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   private retryDelayMs = MIN_RETRY_DELAY_MS;
@@ -38,7 +38,7 @@ export class SyncLoop {
       if (origin === 'local' && this.errorCode !== 'revoked') this.synchronizeInBackground();
     };
     events.on('playbackStateChanged', handlePlaybackChange);
-    this.unsubscribeFunctions = [
+    this.unsubscribers = [
       () => events.off('playbackStateChanged', handlePlaybackChange),
       adapters.lifecycle.subscribe(() => this.reconnect()),
       adapters.network.subscribe(() => this.reconnect()),
@@ -48,7 +48,7 @@ export class SyncLoop {
 
   async stop(): Promise<void> {
     this.isStopped = true;
-    this.unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+    this.unsubscribers.forEach((unsubscribe) => unsubscribe());
     this.disconnect();
     this.session.close();
     await this.mutex.waitForUnlock();

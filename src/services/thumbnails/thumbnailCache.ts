@@ -134,10 +134,8 @@ export class ThumbnailCache {
     const targetByteCount = this.maxByteCount * EVICTION_TARGET_RATIO;
     while (this.estimatedByteCount > targetByteCount) {
       const evictedIds: number[] = [];
-      for (const { id, byteCount } of await selectLeastRecentlyUsed(
-        this.database,
-        EVICTION_BATCH_SIZE,
-      )) {
+      const candidates = await selectLeastRecentlyUsed(this.database, EVICTION_BATCH_SIZE);
+      for (const { id, byteCount } of candidates) {
         if (this.estimatedByteCount <= targetByteCount) break;
         evictedIds.push(id);
         this.estimatedByteCount -= byteCount;

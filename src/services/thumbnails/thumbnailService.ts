@@ -1,5 +1,6 @@
 import { selectShareStatus } from '../../db/queries/remoteFiles';
 import { SmbError } from '../../lib/errors/smbError';
+import { getFileVersionKey } from '../../lib/media/fileVersion';
 import type { RemoteFile } from '../../lib/media/types';
 import type { LocalPath } from '../../platform/storage';
 import type { BackgroundService, ServiceContext } from '../context';
@@ -37,11 +38,8 @@ export interface ThumbnailService extends BackgroundService {
   clearCache(): Promise<void>;
 }
 
-export function createImageKey(
-  rendition: string,
-  { shareId, path, size, modifiedAt }: RemoteFile,
-): string {
-  return `${rendition}:${shareId}:${size}:${modifiedAt}:${path}`;
+export function createImageKey(rendition: string, file: RemoteFile): string {
+  return `${rendition}:${getFileVersionKey(file)}`;
 }
 
 /** For `catch`, where an image that cannot be fetched now is shown like one that does not exist. */

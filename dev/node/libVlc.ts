@@ -17,7 +17,7 @@ export const VLC_STATE = { playing: 3, ended: 6, error: 7 };
 
 function loadLibVlc() {
   const library = koffi.load(LIBRARY_NAME);
-  const declare = (
+  const declareFunction = (
     name: string,
     result: string,
     ...parameters: (string | ReturnType<typeof koffi.pointer | typeof koffi.out>)[]
@@ -25,11 +25,11 @@ function loadLibVlc() {
   const lockCallback = koffi.pointer(koffi.proto(POINTER, [POINTER, POINTER]));
   const displayCallback = koffi.pointer(koffi.proto('void', [POINTER, POINTER]));
   const trackDescription = koffi.struct({ id: 'int', name: 'str', next: POINTER });
-  const releaseTrackList = declare('track_description_list_release', 'void', POINTER);
+  const releaseTrackList = declareFunction('track_description_list_release', 'void', POINTER);
   const sizeOutput = koffi.out(koffi.pointer('uint'));
 
   function declareTrackList(name: string): (player: unknown) => EmbeddedTrack[] {
-    const getFirstTrack = declare(name, POINTER, POINTER);
+    const getFirstTrack = declareFunction(name, POINTER, POINTER);
     return (player) => {
       const tracks: EmbeddedTrack[] = [];
       const firstTrack: unknown = getFirstTrack(player);
@@ -44,7 +44,7 @@ function loadLibVlc() {
   }
 
   return {
-    instance: declare(
+    instance: declareFunction(
       'new',
       POINTER,
       'int',
@@ -52,12 +52,12 @@ function loadLibVlc() {
     )(INSTANCE_OPTIONS.length, INSTANCE_OPTIONS) as unknown,
     lockCallback,
     displayCallback,
-    createMedia: declare('media_new_location', POINTER, POINTER, 'str'),
-    addMediaOption: declare('media_add_option', 'void', POINTER, 'str'),
-    releaseMedia: declare('media_release', 'void', POINTER),
-    createPlayer: declare('media_player_new_from_media', POINTER, POINTER),
-    releasePlayer: declare('media_player_release', 'void', POINTER),
-    setVideoCallbacks: declare(
+    createMedia: declareFunction('media_new_location', POINTER, POINTER, 'str'),
+    addMediaOption: declareFunction('media_add_option', 'void', POINTER, 'str'),
+    releaseMedia: declareFunction('media_release', 'void', POINTER),
+    createPlayer: declareFunction('media_player_new_from_media', POINTER, POINTER),
+    releasePlayer: declareFunction('media_player_release', 'void', POINTER),
+    setVideoCallbacks: declareFunction(
       'video_set_callbacks',
       'void',
       POINTER,
@@ -66,21 +66,29 @@ function loadLibVlc() {
       displayCallback,
       POINTER,
     ),
-    setVideoFormat: declare('video_set_format', 'void', POINTER, 'str', 'uint', 'uint', 'uint'),
-    play: declare('media_player_play', 'int', POINTER),
-    setPaused: declare('media_player_set_pause', 'void', POINTER, 'int'),
-    setRate: declare('media_player_set_rate', 'int', POINTER, 'float'),
-    setPosition: declare('media_player_set_position', 'void', POINTER, 'float'),
-    addSlave: declare('media_player_add_slave', 'int', POINTER, 'int', 'str', 'bool'),
-    getState: declare('media_player_get_state', 'int', POINTER),
-    getTimeMs: declare('media_player_get_time', 'int64_t', POINTER),
-    getLengthMs: declare('media_player_get_length', 'int64_t', POINTER),
-    countVideoOutputs: declare('media_player_has_vout', 'uint', POINTER),
-    getVideoSize: declare('video_get_size', 'int', POINTER, 'uint', sizeOutput, sizeOutput),
-    getAudioTrack: declare('audio_get_track', 'int', POINTER),
-    setAudioTrack: declare('audio_set_track', 'int', POINTER, 'int'),
-    getSubtitleTrack: declare('video_get_spu', 'int', POINTER),
-    setSubtitleTrack: declare('video_set_spu', 'int', POINTER, 'int'),
+    setVideoFormat: declareFunction(
+      'video_set_format',
+      'void',
+      POINTER,
+      'str',
+      'uint',
+      'uint',
+      'uint',
+    ),
+    play: declareFunction('media_player_play', 'int', POINTER),
+    setPaused: declareFunction('media_player_set_pause', 'void', POINTER, 'int'),
+    setRate: declareFunction('media_player_set_rate', 'int', POINTER, 'float'),
+    setPosition: declareFunction('media_player_set_position', 'void', POINTER, 'float'),
+    addSlave: declareFunction('media_player_add_slave', 'int', POINTER, 'int', 'str', 'bool'),
+    getState: declareFunction('media_player_get_state', 'int', POINTER),
+    getTimeMs: declareFunction('media_player_get_time', 'int64_t', POINTER),
+    getLengthMs: declareFunction('media_player_get_length', 'int64_t', POINTER),
+    countVideoOutputs: declareFunction('media_player_has_vout', 'uint', POINTER),
+    getVideoSize: declareFunction('video_get_size', 'int', POINTER, 'uint', sizeOutput, sizeOutput),
+    getAudioTrack: declareFunction('audio_get_track', 'int', POINTER),
+    setAudioTrack: declareFunction('audio_set_track', 'int', POINTER, 'int'),
+    getSubtitleTrack: declareFunction('video_get_spu', 'int', POINTER),
+    setSubtitleTrack: declareFunction('video_set_spu', 'int', POINTER, 'int'),
     listAudioTracks: declareTrackList('audio_get_track_description'),
     listSubtitleTracks: declareTrackList('video_get_spu_description'),
   };

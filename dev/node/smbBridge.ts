@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import { createServer, get, type IncomingMessage, type ServerResponse } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { pipeline } from 'node:stream';
 import { WebSocketServer, type WebSocket } from 'ws';
 import type { BridgeMessage } from '../preview/connectToBridge';
 import { createCoreBinding } from './coreBinding';
+import { listenOnLoopback } from './listenOnLoopback';
 
 const PROXY_ORIGIN_PATTERN = /http:\/\/127\.0\.0\.1:(\d+)(?=\/)/g;
 
@@ -49,8 +48,7 @@ export async function startSmbBridge(previewOrigin: string): Promise<SmbBridge> 
   }
 
   const server = createServer(relayStream);
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  const { port } = server.address() as AddressInfo;
+  const port = await listenOnLoopback(server);
 
   function rewriteProxyOrigin(_origin: string, proxyPort: string): string {
     proxyPorts.add(proxyPort);

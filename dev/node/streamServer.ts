@@ -1,9 +1,8 @@
-import { once } from 'node:events';
 import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { pipeline } from 'node:stream/promises';
 import { CHUNK_SIZE, readFakeFile, type FakeFile } from '../fake-smb/fakeFile';
 import type { PublishStream } from '../fake-smb/streamPublisher';
+import { listenOnLoopback } from './listenOnLoopback';
 
 async function* readChunks(file: FakeFile, start: number, end: number): AsyncGenerator<Uint8Array> {
   for (let offset = start; offset < end; offset += CHUNK_SIZE) {
@@ -31,9 +30,9 @@ export const publishHttpStream: PublishStream = async ({ file, range, extension 
       () => undefined,
     );
   });
-  await once(server.listen(0, '127.0.0.1').unref(), 'listening');
+  const port = await listenOnLoopback(server.unref());
   return {
-    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}/stream.${extension}`,
+    url: `http://127.0.0.1:${port}/stream.${extension}`,
     close: () => server.close().closeAllConnections(),
   };
 };

@@ -1,7 +1,8 @@
 import { act } from '@testing-library/react-native';
 import { createDownloadTest } from '../../test/support/createDownloadTest';
-import { MEGABYTE, startDownloads, waitForStatus } from '../../test/support/downloads';
+import { startDownloads, waitForStatus } from '../../test/support/downloads';
 import { renderWithServices } from '../../test/support/renderApp';
+import { MEBIBYTE } from '../../test/support/units';
 import { waitUntil } from '../../test/support/waitUntil';
 import {
   useDownload,
@@ -15,7 +16,7 @@ import {
 async function renderHooksBeforeFirstByte() {
   const test = await createDownloadTest();
   const releaseFirstChunk = test.downloader.holdAt(0);
-  test.downloader.holdAt(MEGABYTE);
+  test.downloader.holdAt(MEBIBYTE);
   await startDownloads(test, 'A.mkv', 'B.mkv', 'C.mkv');
   await waitUntil(() => test.downloader.transfers.length > 0);
   const [running, queued] = test.services.downloads.getSnapshot().downloads;
@@ -55,7 +56,7 @@ it('re-renders only the progress of the running download on a progress event', a
   const { test, releaseFirstChunk, listRenderedNames } = await renderHooksBeforeFirstByte();
   await act(async () => {
     releaseFirstChunk();
-    await waitUntil(() => test.services.downloads.getSnapshot().progress?.bytesDone === MEGABYTE);
+    await waitUntil(() => test.services.downloads.getSnapshot().progress?.bytesDone === MEBIBYTE);
   });
   expect(listRenderedNames()).toEqual(['useRunningProgress']);
 });

@@ -6,13 +6,13 @@ import { openShare, type ContractFixture, type CreateFixture } from './contractF
 export function describeSmbClientContract(createFixture: CreateFixture): void {
   let fixture: ContractFixture;
   let smb: SmbClient;
-  let locate: (path: string) => SmbLocation;
+  let getLocation: (path: string) => SmbLocation;
 
   beforeEach(async () => {
     fixture = await createFixture();
     fixture.writeFile('Movies/Film.mkv', '0123456789');
     smb = fixture.adapters.smb;
-    locate = await openShare(fixture);
+    getLocation = await openShare(fixture);
   });
 
   describe('connecting', () => {
@@ -28,12 +28,12 @@ export function describeSmbClientContract(createFixture: CreateFixture): void {
 
     it('rejects a request with unreachable after the server stops', async () => {
       await fixture.stopServer();
-      await expect(smb.list(locate(''))).rejects.toMatchObject({ code: 'unreachable' });
+      await expect(smb.list(getLocation(''))).rejects.toMatchObject({ code: 'unreachable' });
     });
 
     it('rejects a request on a disconnected session with cancelled', async () => {
-      await smb.disconnect(locate('').sessionId);
-      await expect(smb.list(locate(''))).rejects.toMatchObject({ code: 'cancelled' });
+      await smb.disconnect(getLocation('').sessionId);
+      await expect(smb.list(getLocation(''))).rejects.toMatchObject({ code: 'cancelled' });
     });
 
     it('reports whether the port is open', async () => {
@@ -45,15 +45,17 @@ export function describeSmbClientContract(createFixture: CreateFixture): void {
 
   describe('shares', () => {
     it('lists disk shares only', async () => {
-      expect(await smb.listShares(locate('').sessionId)).toEqual(['Media']);
+      expect(await smb.listShares(getLocation('').sessionId)).toEqual(['Media']);
     });
 
     it('opens a share in any letter case', async () => {
-      expect(await smb.getShareInfo(locate('').sessionId, 'MEDIA')).toEqual({ encrypted: false });
+      expect(await smb.getShareInfo(getLocation('').sessionId, 'MEDIA')).toEqual({
+        encrypted: false,
+      });
     });
 
     it('rejects an unknown share with notFound', async () => {
-      await expect(smb.getShareInfo(locate('').sessionId, 'Other')).rejects.toMatchObject({
+      await expect(smb.getShareInfo(getLocation('').sessionId, 'Other')).rejects.toMatchObject({
         code: 'notFound',
       });
     });
@@ -61,14 +63,14 @@ export function describeSmbClientContract(createFixture: CreateFixture): void {
 
   describe('listing', () => {
     it('reports the same size and time as getFileInfo', async () => {
-      const { modifiedAt } = await smb.getFileInfo(locate('Movies/Film.mkv'));
-      const { entries } = await smb.list(locate('Movies'));
+      const { modifiedAt } = await smb.getFileInfo(getLocation('Movies/Film.mkv'));
+      const { entries } = await smb.list(getLocation('Movies'));
       expect(entries).toEqual([{ name: 'Film.mkv', isDir: false, size: 10, modifiedAt }]);
     });
 
     it('reports the same ID for a directory and for its entry in the parent', async () => {
-      const { directoryId } = await smb.list(locate('Movies'));
-      const { entries } = await smb.list(locate(''));
+      const { directoryId } = await smb.list(getLocation('Movies'));
+      const { entries } = await smb.list(getLocation(''));
       expect(entries).toMatchObject([{ name: 'Movies', isDir: true, directoryId }]);
     });
 
@@ -82,7 +84,7 @@ export function describeSmbClientContract(createFixture: CreateFixture): void {
       const pages = [];
       let cursor: number | undefined;
       do {
-        const page = await smb.list(locate('Photos'), { cursor });
+        const page = await smb.list(getLocation('Photos'), { cursor });
         pages.push(page.entries.map(({ name }) => name));
         cursor = page.nextCursor ?? undefined;
       } while (cursor !== undefined);
@@ -92,11 +94,13 @@ export function describeSmbClientContract(createFixture: CreateFixture): void {
     });
 
     it('rejects a missing directory with notFound', async () => {
-      await expect(smb.list(locate('Missing'))).rejects.toMatchObject({ code: 'notFound' });
+      await expect(smb.list(getLocation('Missing'))).rejects.toMatchObject({ code: 'notFound' });
     });
 
     it('rejects an aborted request with cancelled', async () => {
-      await expect(smb.list(locate(''), { signal: AbortSignal.abort() })).rejects.toMatchObject({
+      await expect(
+        smb.list(getLocation(''), { signal: AbortSignal.abort() }),
+      ).rejects.toMatchObject({
         code: 'cancelled',
       });
     });
@@ -110,7 +114,7 @@ export function describeSmbClientContract(createFixture: CreateFixture): void {
     ])(
       'reads "$expected" for $length bytes at offset $offset',
       async ({ offset, length, expected }) => {
-        const bytes = await smb.openRead(locate('Movies/Film.mkv'), offset, length);
+        const bytes = await smb.openRead(getLocation('Movies/Film.mkv'), offset, length);
         expect(Buffer.from(bytes).toString()).toBe(expected);
       },
     );
@@ -119,13 +123,13 @@ export function describeSmbClientContract(createFixture: CreateFixture): void {
       'lists and reads %s',
       async (name) => {
         fixture.writeFile(`Names/${name}`, 'content');
-        expect((await smb.list(locate('Names'))).entries).toMatchObject([{ name }]);
-        expect(await smb.openRead(locate(`Names/${name}`), 0, 100)).toHaveLength(7);
+        expect((await smb.list(getLocation('Names'))).entries).toMatchObject([{ name }]);
+        expect(await smb.openRead(getLocation(`Names/${name}`), 0, 100)).toHaveLength(7);
       },
     );
 
     it('rejects a missing file with notFound', async () => {
-      await expect(smb.openRead(locate('Missing.mkv'), 0, 1)).rejects.toMatchObject({
+      await expect(smb.openRead(getLocation('Missing.mkv'), 0, 1)).rejects.toMatchObject({
         code: 'notFound',
       });
     });
@@ -133,7 +137,7 @@ export function describeSmbClientContract(createFixture: CreateFixture): void {
 
   describe('streams', () => {
     it('serves a file at a loopback URL that has its extension but not its name', async () => {
-      const { url, size } = await smb.openStream(locate('Movies/Film.mkv'), {
+      const { url, size } = await smb.openStream(getLocation('Movies/Film.mkv'), {
         purpose: 'playback',
       });
       expect(url).toMatch(/^http:\/\/127\.0\.0\.1:\d+\/(?!.*Film).*\.mkv$/);
@@ -142,7 +146,7 @@ export function describeSmbClientContract(createFixture: CreateFixture): void {
     });
 
     it('serves a range as a whole file', async () => {
-      const { url } = await smb.openStream(locate('Movies/Film.mkv'), {
+      const { url } = await smb.openStream(getLocation('Movies/Film.mkv'), {
         purpose: 'preview',
         range: { offset: 4, length: 3 },
         extension: 'jpg',
@@ -152,12 +156,14 @@ export function describeSmbClientContract(createFixture: CreateFixture): void {
     });
 
     it('answers a range that starts at the end of the file with 416', async () => {
-      const { url } = await smb.openStream(locate('Movies/Film.mkv'), { purpose: 'playback' });
+      const { url } = await smb.openStream(getLocation('Movies/Film.mkv'), { purpose: 'playback' });
       expect((await fetch(url, { headers: { Range: 'bytes=10-' } })).status).toBe(416);
     });
 
     it('stops serving a closed stream', async () => {
-      const { id, url } = await smb.openStream(locate('Movies/Film.mkv'), { purpose: 'playback' });
+      const { id, url } = await smb.openStream(getLocation('Movies/Film.mkv'), {
+        purpose: 'playback',
+      });
       await smb.closeStream(id);
       await expect(readUri(url)).rejects.toBeDefined();
     });

@@ -44,12 +44,7 @@ it('completes a crawl whose process was killed', async () => {
     samba.writeFile(`${'d/'.repeat(depth)}Film ${depth} (2000).mkv`);
   const proxy = await startDelayProxy(samba.port, { roundTripMs: 100 });
   const dataDirectory = createTemporaryDirectory();
-  const crawlArguments = [
-    'crawl-share',
-    samba.getUrl().replace(`:${samba.port}/`, `:${proxy.port}/`),
-    '--data-dir',
-    dataDirectory,
-  ];
+  const crawlArguments = ['crawl-share', samba.getUrl('', proxy.port), '--data-dir', dataDirectory];
   const hasStoredItem = () =>
     fs
       .readdirSync(dataDirectory, { recursive: true })

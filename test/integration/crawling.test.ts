@@ -15,12 +15,12 @@ async function crawlSamba(paths, { beforeCrawl = (_samba) => {}, options = {} } 
   const crawl = () => test.services.crawl.crawlShare(test.shareId);
   const firstResult = await crawl();
 
-  function move(sourcePath, destinationPath) {
+  function moveFile(sourcePath, destinationPath) {
     fs.mkdirSync(path.dirname(samba.getPath(destinationPath)), { recursive: true });
     fs.renameSync(samba.getPath(sourcePath), samba.getPath(destinationPath));
   }
 
-  const remove = (filePath) => fs.rmSync(samba.getPath(filePath), { recursive: true });
+  const removePath = (filePath) => fs.rmSync(samba.getPath(filePath), { recursive: true });
   const getShare = () => selectShare(test.services.database, test.shareId);
   return {
     ...test,
@@ -28,8 +28,8 @@ async function crawlSamba(paths, { beforeCrawl = (_samba) => {}, options = {} } 
     samba,
     crawl,
     firstResult,
-    move,
-    remove,
+    moveFile,
+    removePath,
     getShare,
   };
 }
@@ -51,7 +51,7 @@ it('acceptance check 4: a first crawl finds the show and the movie', async () =>
 
 it('acceptance check 5: a deleted file disappears, and the run has removed 1 and added 0', async () => {
   const test = await crawlSamba(['Show/S01E02.mkv', 'Film (2019).mp4']);
-  test.remove('Film (2019).mp4');
+  test.removePath('Film (2019).mp4');
   await test.services.crawl.crawlAllShares();
   expect(await test.listVideos()).toMatchObject([{ type: 'episode' }]);
   expect((await test.services.database.select().from(crawlRuns))[1]).toMatchObject({
@@ -91,7 +91,7 @@ describe('entries that are not indexed', () => {
 
   it('counts a file that is moved to a recycle bin as removed', async () => {
     const test = await crawlSamba(['Film (2019).mkv', 'b.jpg']);
-    test.move('Film (2019).mkv', '#recycle/Film (2019).mkv');
+    test.moveFile('Film (2019).mkv', '#recycle/Film (2019).mkv');
     expect(await test.crawl()).toMatchObject({ added: 0, removed: 1 });
   });
 });
@@ -99,7 +99,7 @@ describe('entries that are not indexed', () => {
 describe('a share that lists as empty', () => {
   it('keeps its library until the removal is confirmed', async () => {
     const test = await crawlSamba(createMoviePaths(10));
-    test.remove('Movies');
+    test.removePath('Movies');
     await expect(test.crawl()).rejects.toThrow('lists no file');
     expect(await test.getShare()).toMatchObject({ crawlState: 'error', crawlError: 'emptyShare' });
     expect(await test.listVideos()).toHaveLength(10);
@@ -111,7 +111,7 @@ describe('a share that lists as empty', () => {
 
   it('is emptied at once when it had fewer than 10 items', async () => {
     const test = await crawlSamba(createMoviePaths(9));
-    test.remove('Movies');
+    test.removePath('Movies');
     expect(await test.crawl()).toMatchObject({ removed: 9 });
   });
 });
@@ -152,7 +152,7 @@ it('indexes each file once when symbolic links form loops', async () => {
 
 it('removes nothing when the server stops mid-crawl, and completes the next crawl', async () => {
   const test = await crawlSamba(createMoviePaths(20));
-  test.remove('Movies/Film 0 (2000)');
+  test.removePath('Movies/Film 0 (2000)');
   const { smb } = test.adapters;
   const list = smb.list.bind(smb);
   const listSpy = jest.spyOn(smb, 'list').mockImplementation(async (directory, page) => {
@@ -173,11 +173,11 @@ it('removes nothing when the server stops mid-crawl, and completes the next craw
 it('keeps one item with its position through a move, a rename and a better encode', async () => {
   const test = await crawlSamba(['Flim (2019).avi']);
   await test.savePosition('Flim (2019).avi', 120);
-  test.move('Flim (2019).avi', 'Movies/Flim (2019).avi');
+  test.moveFile('Flim (2019).avi', 'Movies/Flim (2019).avi');
   await test.crawl();
-  test.move('Movies/Flim (2019).avi', 'Movies/Film (2019).avi');
+  test.moveFile('Movies/Flim (2019).avi', 'Movies/Film (2019).avi');
   await test.crawl();
-  test.remove('Movies/Film (2019).avi');
+  test.removePath('Movies/Film (2019).avi');
   test.samba.writeFile('Movies/Film.2019.2160p.mkv');
   await test.crawl();
   expect(await test.listItems()).toHaveLength(1);
@@ -212,7 +212,7 @@ describe('unusual names', () => {
   });
 });
 
-describe('what lies beside a video', () => {
+describe('sidecar files', () => {
   it('takes poster.jpg, fanart.jpg and <name>.jpg as artwork and not as photos', async () => {
     const test = await crawlSamba([
       'A (2001)/A (2001).mkv',

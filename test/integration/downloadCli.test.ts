@@ -1,20 +1,20 @@
 import { randomBytes } from 'node:crypto';
 import { appendFileSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { createCoreAdapters } from '../../dev/node/createCoreAdapters';
 import { createNodeAdapters } from '../../dev/node/createNodeAdapters';
 import { getPartialPath } from '../../src/lib/downloads/localPaths';
-import { addCleanup } from '../support/cleanup';
+import { startCore } from '../support/coreSession';
 import { createDownloadCli } from '../support/downloadCli';
-import { hashFile, MEGABYTE } from '../support/downloads';
+import { hashFile } from '../support/downloads';
 import { launchServices } from '../support/launchServices';
 import { playWithVlc } from '../support/playWithVlc';
 import { startSamba } from '../support/samba';
 import { getPaddedH264Encoding, getTimecodeVideo } from '../support/timecodeVideos';
+import { MEBIBYTE } from '../support/units';
 import { waitUntil } from '../support/waitUntil';
 
 const FILM_PATH = 'Movies/Film (2019).mkv';
-const FILE_SIZE = 40 * MEGABYTE;
+const FILE_SIZE = 40 * MEBIBYTE;
 
 // Each test launches three processes.
 jest.setTimeout(120_000);
@@ -22,11 +22,11 @@ jest.setTimeout(120_000);
 async function crawlFilm(content: Uint8Array | string = 'film') {
   const samba = await startSamba();
   const sourcePath = samba.writeFile(FILM_PATH, content);
-  const cli = await createDownloadCli(samba, 15 * MEGABYTE);
+  const cli = await createDownloadCli(samba, 15 * MEBIBYTE);
   await cli.crawlShare();
   async function downloadFile(filePath = FILM_PATH) {
     const { exitCode, lines } = cli.startDownload(filePath);
-    return { exitCode: await exitCode, ...lines[0] } as Record<string, never>;
+    return { exitCode: await exitCode, ...lines[0] };
   }
   return { samba, cli, sourcePath, downloadFile };
 }
@@ -58,10 +58,9 @@ it('acceptance check 10: a download killed at 50% resumes from there and plays w
   );
 
   await samba.stop();
-  const core = createCoreAdapters();
-  addCleanup(() => core.close());
+
   const { services } = await launchServices(
-    createNodeAdapters({ ...core, dataDirectory: cli.dataDirectory }),
+    createNodeAdapters({ ...startCore(), dataDirectory: cli.dataDirectory }),
   );
   await services.start();
   const [{ video }] = services.downloads.getSnapshot().downloads;
@@ -73,7 +72,7 @@ it('discards bytes that were written but not recorded before a kill', async () =
   const { cli, sourcePath, downloadFile } = await killAtHalf();
   appendFileSync(
     path.join(cli.dataDirectory, 'documents', getPartialPath(1, 'video')),
-    Buffer.alloc(MEGABYTE),
+    Buffer.alloc(MEBIBYTE),
   );
   expect(await hashFile((await downloadFile()).localPath)).toBe(await hashFile(sourcePath));
 });

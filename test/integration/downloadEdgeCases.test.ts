@@ -15,13 +15,13 @@ import {
   buildVideoAtPath,
   getLocalVideoPath,
   hashFile,
-  MEGABYTE,
   startDownloads,
   waitForSavedBytes,
   waitForStatus,
 } from '../support/downloads';
 import { launchServices } from '../support/launchServices';
 import { startSamba } from '../support/samba';
+import { MEBIBYTE } from '../support/units';
 import { waitUntil } from '../support/waitUntil';
 
 const POSTER_PATH = path.join(__dirname, '../../dev/demo/media/IMG_3730.jpg');
@@ -137,14 +137,14 @@ it('keeps sources with equal or unusual names in separate files inside the downl
 describe('a transfer in progress', () => {
   async function startSlowDownload() {
     const samba = await startSamba();
-    const sourcePath = samba.writeFile('Film.mkv', randomBytes(24 * MEGABYTE));
+    const sourcePath = samba.writeFile('Film.mkv', randomBytes(24 * MEBIBYTE));
     const proxy = await startDelayProxy(samba.port, {
       roundTripMs: 4,
-      bytesPerSecond: 8 * MEGABYTE,
+      bytesPerSecond: 8 * MEBIBYTE,
     });
     const test = await createSambaServices(samba, { port: proxy.port });
     await startDownloads(test, 'Film.mkv');
-    await waitForSavedBytes(test, 2 * MEGABYTE);
+    await waitForSavedBytes(test, 2 * MEBIBYTE);
     async function expectCompletion() {
       await proxy.configure({ roundTripMs: 4 });
       await waitForStatus(test, 'done');
@@ -159,7 +159,7 @@ describe('a transfer in progress', () => {
     const { samba, test, expectCompletion } = await startSlowDownload();
     await samba.kill();
     expect((await waitForStatus(test, 'waitingForServer')).bytesDone).toBeGreaterThanOrEqual(
-      2 * MEGABYTE,
+      2 * MEBIBYTE,
     );
     await samba.start();
     await expectCompletion();
@@ -183,8 +183,8 @@ describe('a transfer in progress', () => {
 
 it('downloads the bytes on both sides of 4 GiB of a larger file', async () => {
   const boundary = 2 ** 32;
-  const offset = boundary - 2 * MEGABYTE;
-  const tail = randomBytes(6 * MEGABYTE);
+  const offset = boundary - 2 * MEBIBYTE;
+  const tail = randomBytes(6 * MEBIBYTE);
   const samba = await startSamba();
   const sourcePath = samba.writeFile('Large.mkv', '');
   fs.truncateSync(sourcePath, offset);

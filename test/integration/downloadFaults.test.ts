@@ -3,15 +3,16 @@ import { createCipheriv, createHash } from 'node:crypto';
 import { renameSync, rmSync, writeFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { createDownloadCli, type DownloadCli } from '../support/downloadCli';
-import { hashFile, MEGABYTE } from '../support/downloads';
+import { hashFile } from '../support/downloads';
 import type { CliProcess } from '../support/runCli';
 import { startSamba, type Samba } from '../support/samba';
+import { MEBIBYTE } from '../support/units';
 import { waitUntil } from '../support/waitUntil';
 
 const FAULT_COUNT = Number(process.env.FAULT_COUNT ?? 10);
 const FAULT_SEED = Number(process.env.FAULT_SEED ?? 1);
 const TIMEOUT_MS_PER_FAULT = 30_000;
-const FILE_SIZE = 24 * MEGABYTE + 12_345;
+const FILE_SIZE = 24 * MEBIBYTE + 12_345;
 const FAULT_TYPES = [
   'processKill',
   'droppedConnection',
@@ -29,7 +30,7 @@ interface Fault {
 /** Every five consecutive faults have each type once, so that a short series covers them all. */
 function generateFaults(): Fault[] {
   const types = fc.shuffledSubarray([...FAULT_TYPES], { minLength: FAULT_TYPES.length });
-  const byteCounts = fc.sample(fc.noBias(fc.integer({ min: MEGABYTE / 4, max: 10 * MEGABYTE })), {
+  const byteCounts = fc.sample(fc.noBias(fc.integer({ min: MEBIBYTE / 4, max: 10 * MEBIBYTE })), {
     seed: FAULT_SEED,
     numRuns: FAULT_COUNT,
   });
@@ -140,7 +141,7 @@ it(
   `ends with the SHA-256 of the source after each of ${FAULT_COUNT} faults (seed ${FAULT_SEED})`,
   async () => {
     const samba = await startSamba();
-    const cli = await createDownloadCli(samba, 30 * MEGABYTE);
+    const cli = await createDownloadCli(samba, 30 * MEBIBYTE);
     const faults = generateFaults();
     for (let downloadId = 1; faults.length > 0; downloadId += 1) {
       const filePath = `Movies/Film ${downloadId} (2019).mkv`;

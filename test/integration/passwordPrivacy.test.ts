@@ -1,14 +1,13 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { inspect } from 'node:util';
 import { TEST_LOGIN } from '../../dev/testLogin';
 import { createSambaServices } from '../support/createSambaServices';
+import { downloadVideo } from '../support/downloads';
+import { readStoredText } from '../support/readStoredText';
 import { startSamba } from '../support/samba';
-import { waitUntil } from '../support/waitUntil';
 
 const VIDEO_PATH = 'Film (2019).mkv';
 
-async function createCrawledLibrary() {
+async function startCrawledServices() {
   const samba = await startSamba();
   samba.writeFile(VIDEO_PATH);
   const test = await createSambaServices(samba);
@@ -18,23 +17,22 @@ async function createCrawledLibrary() {
 }
 
 it('stores the password in no file and no setting', async () => {
-  const { services, adapters, dataDirectory, getRemoteFile } = await createCrawledLibrary();
+  const { services, adapters, dataDirectory, getRemoteFile } = await startCrawledServices();
   const video = await services.crawl.describeVideo(getRemoteFile(VIDEO_PATH));
-  await services.downloads.enqueueVideos([video]);
-  await waitUntil(() => services.downloads.getLocalCopy(video.contentKey));
+  await downloadVideo(services, video);
   await services.preferences.updatePreferences({ appearance: 'light' });
 
-  const fileContents = readdirSync(dataDirectory, { recursive: true, withFileTypes: true })
-    .filter((entry) => entry.isFile())
-    .map((entry) => readFileSync(join(entry.parentPath, entry.name), 'latin1'));
-  const storedText = [...fileContents, ...adapters.settingsStore.items.values()].join();
+  const storedText = [
+    readStoredText(dataDirectory),
+    ...adapters.settingsStore.items.values(),
+  ].join();
 
   expect(storedText).toContain(VIDEO_PATH);
   expect(storedText).not.toContain(TEST_LOGIN.password);
 });
 
 it('puts neither the login nor the path in a stream URL', async () => {
-  const { services, adapters, shareId } = await createCrawledLibrary();
+  const { services, adapters, shareId } = await startCrawledServices();
 
   const { url } = await services.servers.runAtPath({ shareId, path: VIDEO_PATH }, (location) =>
     adapters.smb.openStream(location, { purpose: 'playback' }),
@@ -44,7 +42,7 @@ it('puts neither the login nor the path in a stream URL', async () => {
 });
 
 it('puts the password in no error and no log entry', async () => {
-  const { services, samba, shareId, loggedErrors } = await createCrawledLibrary();
+  const { services, samba, shareId, loggedErrors } = await startCrawledServices();
   const request = { host: samba.host, port: samba.port, credentials: TEST_LOGIN };
   samba.setPassword('changed');
   await samba.restart();

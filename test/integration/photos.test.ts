@@ -10,7 +10,7 @@ import { startSamba } from '../support/samba';
 const IMAGE_DATA_LENGTH = 4_000_000;
 const VISIBLE = { priority: 'visible' } as const;
 
-async function createTest(files: Record<string, Uint8Array>) {
+async function createSambaPhotoTest(files: Record<string, Uint8Array>) {
   const samba = await startSamba();
   for (const [path, content] of Object.entries(files)) samba.writeFile(path, content);
   const proxy = await startDelayProxy(samba.port, { roundTripMs: 0 });
@@ -25,7 +25,8 @@ it('reads the metadata of every extension from less than 128 KiB a photo', async
       imageDataLength: IMAGE_DATA_LENGTH,
     });
   }
-  const { services, shareId, photos, proxy, samba, getRemoteFile } = await createTest(files);
+  const { services, shareId, photos, proxy, samba, getRemoteFile } =
+    await createSambaPhotoTest(files);
   await services.crawl.crawlShare(shareId);
   await photos.readPendingMetadata();
   expect((await proxy.getTrafficCounts()).downstreamByteCount).toBeLessThan(
@@ -42,7 +43,7 @@ it('reads the metadata of every extension from less than 128 KiB a photo', async
 });
 
 it('shows a portrait RAW file upright without transferring its sensor data', async () => {
-  const { photos, proxy, getRemoteFile } = await createTest({
+  const { photos, proxy, getRemoteFile } = await createSambaPhotoTest({
     'a.nef': await RAW_BUILDERS.nef({ orientation: 6, imageDataLength: IMAGE_DATA_LENGTH }),
   });
   const image = await photos.getImage(getRemoteFile('a.nef'), 'screen', VISIBLE);
@@ -51,7 +52,7 @@ it('shows a portrait RAW file upright without transferring its sensor data', asy
 });
 
 it('remembers a truncated photo as undecodable', async () => {
-  const { photos, samba, getRemoteFile } = await createTest({
+  const { photos, samba, getRemoteFile } = await createSambaPhotoTest({
     'a.jpg': (await buildJpeg()).subarray(0, 400),
     'empty.jpg': new Uint8Array(),
   });
@@ -67,9 +68,11 @@ it('remembers a truncated photo as undecodable', async () => {
 });
 
 it('does not take an outage during a decode for a damaged photo', async () => {
-  const { photos, samba, adapters, services, serverId, getRemoteFile } = await createTest({
-    'a.jpg': await buildJpeg(),
-  });
+  const { photos, samba, adapters, services, serverId, getRemoteFile } = await createSambaPhotoTest(
+    {
+      'a.jpg': await buildJpeg(),
+    },
+  );
   const { resizeImage } = adapters.imageResizer;
   jest.spyOn(adapters.imageResizer, 'resizeImage').mockImplementationOnce(async (request) => {
     await samba.kill();

@@ -1,4 +1,5 @@
 import { truncateSync, statSync } from 'node:fs';
+import { downloadVideo } from '../support/downloads';
 import { createPlaybackFixture } from '../support/playbackFixture';
 import { playWithVlc } from '../support/playWithVlc';
 import { VIDEO_RECIPES } from '../support/timecodeVideos';
@@ -102,11 +103,9 @@ describe('playback on libVLC through the proxy and Samba', () => {
   it('plays a download with its sidecar while the server is off', async () => {
     const fixture = await createPlaybackFixture(VIDEO_RECIPES.mp4WithTrailingIndex);
     fixture.samba.writeFile(fixture.sharePath.replace(/mp4$/, 'srt'), ENGLISH_SUBTITLES);
-    const { downloads } = fixture.test.services;
-    const video = await fixture.getVideo();
-    await downloads.start();
-    await downloads.enqueueVideos([video]);
-    await waitUntil(() => downloads.getLocalCopy(video.contentKey));
+    const { services } = fixture.test;
+    await services.downloads.start();
+    await downloadVideo(services, await fixture.getVideo());
     await fixture.samba.stop();
 
     const playback = await fixture.startPlayback();

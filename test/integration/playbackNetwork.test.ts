@@ -6,6 +6,7 @@ import { VIDEO_RECIPES } from '../support/timecodeVideos';
 import { waitUntil } from '../support/waitUntil';
 
 const TEST_TIMEOUT_MS = 180_000;
+const SEEK_INTERVAL_MS = 250;
 jest.setTimeout(TEST_TIMEOUT_MS);
 
 /** The fixture is 20 s long, and the buffers hold about 4 s of it. */
@@ -53,7 +54,7 @@ describe('playback on libVLC over a failing network', () => {
       if (seekIndex === 4) await fixture.proxy.stall();
       if (seekIndex === 16) await fixture.proxy.resume();
       playback.session.seekTo(8 + ((seekIndex * 5) % 8));
-      await sleep(250);
+      await sleep(SEEK_INTERVAL_MS);
     }
     playback.session.seekTo(2);
 

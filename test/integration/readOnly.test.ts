@@ -3,8 +3,8 @@ import { randomBytes } from 'node:crypto';
 import { readUri } from '../../dev/node/readUri';
 import { TEST_LOGIN } from '../../dev/testLogin';
 import { createSambaServices } from '../support/createSambaServices';
+import { downloadVideo } from '../support/downloads';
 import { startSamba } from '../support/samba';
-import { waitUntil } from '../support/waitUntil';
 
 const VIDEO_PATH = 'Movies/Film (2019).mkv';
 
@@ -51,8 +51,7 @@ it('acceptance check 11: crawling, browsing, playing and downloading modify noth
   );
   expect(await readUri(stream.url)).toHaveLength(3_000_000);
   await adapters.smb.closeStream(stream.id);
-  await services.downloads.enqueueVideos([video]);
-  await waitUntil(() => services.downloads.getLocalCopy(video.contentKey));
+  await downloadVideo(services, video);
 
   const auditLog = samba.readAuditLog();
   expect(auditLog).toContainEqual(expect.stringContaining(VIDEO_PATH));

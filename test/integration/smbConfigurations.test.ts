@@ -1,15 +1,10 @@
 import fs from 'node:fs';
 import { startDelayProxy } from '../../bench/delayProxy/startDelayProxy';
-import {
-  connectCore,
-  fetchRange,
-  isSameBytes,
-  listAllEntries,
-  MEBIBYTE,
-  writeRandomFile,
-} from '../support/coreSession';
+import { listAllEntries } from '../../src/services/servers/listAllEntries';
+import { connectCore, fetchRange, isSameBytes, writeRandomFile } from '../support/coreSession';
 import { startSamba } from '../support/samba';
 import type { SambaDialect, SambaOptions } from '../support/sambaConfig';
+import { MEBIBYTE } from '../support/units';
 
 const SMB2_DIALECTS: SambaDialect[] = ['SMB2_02', 'SMB2_10'];
 const SMB3_DIALECTS: SambaDialect[] = ['SMB3_00', 'SMB3_02', 'SMB3_11'];
@@ -21,16 +16,16 @@ const ENCRYPTION_OPTIONS = {
   'server-wide': { requiresEncryption: true },
 } satisfies Record<string, SambaOptions>;
 
-function combine(dialects: SambaDialect[], encryption: keyof typeof ENCRYPTION_OPTIONS) {
+function listConfigurations(dialects: SambaDialect[], encryption: keyof typeof ENCRYPTION_OPTIONS) {
   return dialects.flatMap((dialect) =>
     [false, true].map((requiresSigning) => ({ dialect, requiresSigning, encryption })),
   );
 }
 
 it.each([
-  ...combine([...SMB2_DIALECTS, ...SMB3_DIALECTS], 'no'),
-  ...combine(SMB3_DIALECTS, 'per-share'),
-  ...combine(SMB3_DIALECTS, 'server-wide'),
+  ...listConfigurations([...SMB2_DIALECTS, ...SMB3_DIALECTS], 'no'),
+  ...listConfigurations(SMB3_DIALECTS, 'per-share'),
+  ...listConfigurations(SMB3_DIALECTS, 'server-wide'),
 ])(
   'lists, streams and downloads on $dialect with $encryption encryption and requiresSigning $requiresSigning',
   async ({ encryption, ...options }) => {

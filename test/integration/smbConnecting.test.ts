@@ -6,13 +6,18 @@ import { startDelayProxy } from '../../bench/delayProxy/startDelayProxy';
 import { findFreePort } from '../../dev/node/findFreePort';
 import { TEST_LOGIN } from '../../dev/testLogin';
 import type { SmbCredentials } from '../../src/platform/smb';
+import { listAllEntries } from '../../src/services/servers/listAllEntries';
 import { createTemporaryDirectory } from '../support/cleanup';
-import { connectCore, listAllEntries, startCore } from '../support/coreSession';
+import { connectCore, startCore } from '../support/coreSession';
 import { startSamba } from '../support/samba';
 import type { SambaDialect } from '../support/sambaConfig';
 
 const GUEST: SmbCredentials = { isGuest: true };
 const GUEST_SHARES = { Media: { allowsGuest: true } };
+/** The core reports no event when an idle connection is reset, so there is nothing to wait for. */
+const RESET_DETECTION_MS = 500;
+/** The time that the disks of a NAS can take to spin up. */
+const DISK_SPIN_UP_MS = 8000;
 const DIALECTS: SambaDialect[] = ['SMB2_10', 'SMB3_02', 'SMB3_11'];
 
 async function startSambaForUser(username: string, password: string) {
@@ -92,7 +97,7 @@ describe('login', () => {
     await smb.list(getLocation(''));
     samba.setPassword('changed');
     await proxy.dropConnections();
-    await sleep(500);
+    await sleep(RESET_DETECTION_MS);
     const { connectionCount } = await proxy.getTrafficCounts();
 
     for (const priority of ['background', 'interactive'] as const) {
@@ -183,7 +188,7 @@ describe('interruptions', () => {
     const { proxy, smb, root } = await connectThroughProxy();
     await proxy.stall();
 
-    const [page] = await Promise.all([smb.list(root), sleep(8000).then(proxy.resume)]);
+    const [page] = await Promise.all([smb.list(root), sleep(DISK_SPIN_UP_MS).then(proxy.resume)]);
 
     expect(page.entries).toEqual([]);
   });
@@ -224,7 +229,7 @@ describe('interruptions', () => {
 
     const entries = [
       ...firstPage.entries,
-      ...(await listAllEntries(smb, root, firstPage.nextCursor ?? undefined)),
+      ...(await listAllEntries(smb, root, { cursor: firstPage.nextCursor })),
     ];
 
     expect(entries.map(({ name }) => name).sort()).toEqual(fs.readdirSync(samba.getPath()).sort());

@@ -4,12 +4,12 @@ import {
   connectCore,
   fetchRange,
   isSameBytes,
-  MEBIBYTE,
   writeRandomFile,
   writeSparseFile,
   type CoreSession,
 } from '../support/coreSession';
 import { startSamba, type Samba } from '../support/samba';
+import { MEBIBYTE } from '../support/units';
 
 const LARGE_FILE_SIZE = 5 * 1024 * MEBIBYTE;
 

@@ -8,12 +8,12 @@ import {
   connectCore,
   fetchRange,
   isSameBytes,
-  MEBIBYTE,
   writeRandomFile,
   writeSparseFile,
   type CoreSession,
 } from '../support/coreSession';
 import { startSamba, type Samba } from '../support/samba';
+import { MEBIBYTE } from '../support/units';
 import { waitUntil } from '../support/waitUntil';
 
 const FILM_SIZE = 80 * MEBIBYTE;
@@ -42,7 +42,7 @@ async function isBuffered(stream: SmbStream, start: number, end: number) {
   return bufferedRanges.some(({ offset, length }) => offset <= start && offset + length >= end);
 }
 
-async function servesRange(stream: SmbStream, start: number, end: number) {
+async function isRangeServed(stream: SmbStream, start: number, end: number) {
   return isSameBytes(
     await fetchRange(stream.url, `${start}-${end - 1}`),
     film.subarray(start, end),
@@ -128,14 +128,14 @@ describe('read-ahead', () => {
     await waitUntil(() => isBuffered(stream, 10 * MEBIBYTE, 42 * MEBIBYTE));
     const { cacheMissCount } = await core.smb.getStreamStatus(stream.id);
 
-    expect(await servesRange(stream, 41 * MEBIBYTE, 42 * MEBIBYTE)).toBe(true);
+    expect(await isRangeServed(stream, 41 * MEBIBYTE, 42 * MEBIBYTE)).toBe(true);
     expect(await core.smb.getStreamStatus(stream.id)).toMatchObject({ cacheMissCount });
   });
 
   it('keeps at most 48 MiB, including the head, of a file that is read to its end', async () => {
     const stream = await openFilm();
 
-    expect(await servesRange(stream, 0, FILM_SIZE)).toBe(true);
+    expect(await isRangeServed(stream, 0, FILM_SIZE)).toBe(true);
     const { bufferedRanges, fetchedByteCount } = await core.smb.getStreamStatus(stream.id);
     expect(bufferedRanges.reduce((sum, { length }) => sum + length, 0)).toBeLessThanOrEqual(
       48 * MEBIBYTE,
@@ -176,7 +176,7 @@ describe('interruptions', () => {
     const response = await fetch((await openFilm()).url);
     const chunks: Uint8Array[] = [];
     let receivedByteCount = 0;
-    for await (const chunk of response.body as unknown as AsyncIterable<Uint8Array>) {
+    for await (const chunk of response.body) {
       const dropOffset = FILM_SIZE * 0.4;
       if (receivedByteCount < dropOffset && receivedByteCount + chunk.length >= dropOffset)
         await proxy.dropConnections();
@@ -233,6 +233,6 @@ describe('interruptions', () => {
 
     await core.smb.resumeAfterSuspension();
 
-    expect(await servesRange(stream, 50 * MEBIBYTE, 51 * MEBIBYTE)).toBe(true);
+    expect(await isRangeServed(stream, 50 * MEBIBYTE, 51 * MEBIBYTE)).toBe(true);
   });
 });

@@ -1,8 +1,7 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
 import { readUri } from '../../dev/node/readUri';
 import { TEST_LOGIN } from '../../dev/testLogin';
 import { createTemporaryDirectory } from '../support/cleanup';
+import { readStoredText } from '../support/readStoredText';
 import { runCli, startCli } from '../support/runCli';
 import { startSamba, type Samba } from '../support/samba';
 import { waitUntil } from '../support/waitUntil';
@@ -29,9 +28,7 @@ it('stores no password in the data directory', async () => {
   const cli = startCli(['stream-file', samba.getUrl(FILE_PATH), '--data-dir', dataDirectory]);
   await waitUntil(() => cli.lines[0]?.url);
 
-  const storedText = readdirSync(dataDirectory)
-    .map((name) => readFileSync(path.join(dataDirectory, name), 'latin1'))
-    .join();
+  const storedText = readStoredText(dataDirectory);
   expect(storedText).toContain(TEST_LOGIN.username);
   expect(storedText).not.toContain(TEST_LOGIN.password);
 });

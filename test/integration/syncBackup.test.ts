@@ -1,8 +1,9 @@
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { TEST_LOGIN } from '../../dev/testLogin';
 import { createTestEnvironment } from '../support/createTestServices';
 import { launchServices } from '../support/launchServices';
+import { readStoredText } from '../support/readStoredText';
 import { createPairedApp, getPosition, savePosition } from '../support/syncedApps';
 import { startSyncServer, type SyncServer } from '../support/syncServer';
 
@@ -88,10 +89,7 @@ it('changes nothing when the backup is damaged', async () => {
 
 it('lets no SMB password reach the backup or the server', async () => {
   const { server, phone } = await backUpPhone();
-  const storedText = readdirSync(server.dataDirectory, { recursive: true, withFileTypes: true })
-    .filter((entry) => entry.isFile())
-    .map((entry) => readFileSync(path.join(entry.parentPath, entry.name), 'utf8'))
-    .join();
+  const storedText = readStoredText(server.dataDirectory);
   for (const text of [phone.proxy.getSentText(), storedText]) {
     expect(text).toContain('nas.local');
     expect(text).not.toContain(TEST_LOGIN.password);

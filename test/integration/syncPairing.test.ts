@@ -1,11 +1,9 @@
-import { once } from 'node:events';
-import { readdirSync, readFileSync } from 'node:fs';
 import { createServer, type RequestListener } from 'node:http';
-import type { AddressInfo } from 'node:net';
-import path from 'node:path';
+import { listenOnLoopback } from '../../dev/node/listenOnLoopback';
 import { DEVICE_SECRET_KEY } from '../../src/services/sync/deviceSession';
 import { addCleanup } from '../support/cleanup';
 import { createTestServices } from '../support/createTestServices';
+import { readStoredText } from '../support/readStoredText';
 import { createPairedApp, getPosition, savePosition, waitForPosition } from '../support/syncedApps';
 import { startSyncServer } from '../support/syncServer';
 import { waitUntil } from '../support/waitUntil';
@@ -14,9 +12,9 @@ const WRONG_CODE = 'UUUUUUUU';
 
 async function pairThroughWebServer(handleRequest: RequestListener) {
   const webServer = createServer(handleRequest);
-  await once(webServer.listen(0, '127.0.0.1'), 'listening');
+  const port = await listenOnLoopback(webServer);
   addCleanup(() => webServer.close().closeAllConnections());
-  const serverUrl = `http://127.0.0.1:${(webServer.address() as AddressInfo).port}`;
+  const serverUrl = `http://127.0.0.1:${port}`;
   const { sync } = (await createTestServices()).services;
   await sync.pairDevice({ serverUrl, code: WRONG_CODE, deviceName: 'Phone' });
 }
@@ -24,13 +22,10 @@ async function pairThroughWebServer(handleRequest: RequestListener) {
 it('keeps the device secret in the keystore and out of the database', async () => {
   const phone = await createPairedApp(await startSyncServer(), 'Phone');
   const secret = await phone.adapters.credentialStore.getItem(DEVICE_SECRET_KEY);
-  const databaseText = readdirSync(phone.dataDirectory)
-    .filter((name) => name.startsWith('homereel.db'))
-    .map((name) => readFileSync(path.join(phone.dataDirectory, name), 'latin1'))
-    .join();
-  expect(databaseText).toContain(phone.proxy.url);
+  const storedText = readStoredText(phone.dataDirectory);
+  expect(storedText).toContain(phone.proxy.url);
   expect(secret).toHaveLength(43);
-  expect(databaseText).not.toContain(secret);
+  expect(storedText).not.toContain(secret);
 });
 
 it('pairs a second device with a code from the first', async () => {

@@ -52,13 +52,17 @@ function startJvm() {
     addEventListener: (listener) => createInterface({ input: jvm.stdout }).on('line', listener),
   };
 
-  async function stop() {
+  async function stopJvm() {
     jvm.stdin.end();
     const [exitCode] = await closure;
     return { exitCode, diagnostics };
   }
 
-  return { smb: createSmbClient(binding, jest.fn()), downloader: createDownloader(binding), stop };
+  return {
+    smb: createSmbClient(binding, jest.fn()),
+    downloader: createDownloader(binding),
+    stopJvm,
+  };
 }
 
 async function connectToShare(smb) {
@@ -100,11 +104,11 @@ it('cancels a request', async () => {
 });
 
 it('closes after many events without a JNI warning', async () => {
-  const { smb, downloader, stop } = startJvm();
+  const { smb, downloader, stopJvm } = startJvm();
   await connectToShare(smb);
   for (let index = 0; index < 200; index++) await downloader.waitForDelay(0);
 
-  const { exitCode, diagnostics } = await stop();
+  const { exitCode, diagnostics } = await stopJvm();
 
   expect(diagnostics).not.toMatch(/WARNING in native method|JNI local refs|FATAL ERROR/);
   expect(exitCode).toBe(0);

@@ -4,11 +4,9 @@ import path from 'node:path';
 import { createCoreAdapters, type CoreAdapters } from '../../dev/node/createCoreAdapters';
 import { TEST_LOGIN } from '../../dev/testLogin';
 import type { TransferRequest } from '../../src/platform/downloader';
-import type { SmbClient, SmbCredentials, SmbEntry, SmbLocation } from '../../src/platform/smb';
+import type { SmbCredentials, SmbLocation } from '../../src/platform/smb';
 import { addCleanup, createTemporaryDirectory } from './cleanup';
 import type { Samba } from './samba';
-
-export const MEBIBYTE = 1024 * 1024;
 
 export type SambaAddress = Pick<Samba, 'host' | 'port' | 'shareName'>;
 
@@ -59,17 +57,6 @@ export async function connectCore(
   }
 
   return { ...core, sessionId, getLocation, createTransferRequest };
-}
-
-export async function listAllEntries(
-  smb: SmbClient,
-  directory: SmbLocation,
-  cursor?: number,
-): Promise<SmbEntry[]> {
-  const { entries, nextCursor } = await smb.list(directory, { cursor });
-  return nextCursor === null
-    ? entries
-    : [...entries, ...(await listAllEntries(smb, directory, nextCursor))];
 }
 
 export function writeRandomFile(samba: Samba, relativePath: string, size: number): Buffer {

@@ -2,7 +2,7 @@ import type { FakeFileList } from '../../dev/fake-smb/fakeShare';
 import { playbackStates } from '../../src/db/schema/playbackStates';
 import type { Video } from '../../src/lib/media/types';
 import { createTestServices, type TestServices } from './createTestServices';
-import { waitUntil } from './waitUntil';
+import { downloadVideo } from './downloads';
 
 const DURATION_SEC = 1000;
 
@@ -44,11 +44,9 @@ export async function createCrawledLibrary(files: FakeFileList): Promise<Crawled
       for (const path of paths) await saveState(path, 0, true);
     },
     async downloadVideo(path: string) {
-      const { downloads } = test.services;
       const video = await getVideo(path);
-      await downloads.start();
-      await downloads.enqueueVideos([video]);
-      await waitUntil(() => downloads.getLocalCopy(video.contentKey));
+      await test.services.downloads.start();
+      await downloadVideo(test.services, video);
     },
   });
 }

@@ -1,19 +1,19 @@
 import { statSync } from 'node:fs';
-import { createCoreAdapters } from '../../dev/node/createCoreAdapters';
 import { createNodeAdapters, type NodeAdapters } from '../../dev/node/createNodeAdapters';
 import { saveShare, type SavedShare } from '../../dev/saveShare';
 import { TEST_LOGIN } from '../../dev/testLogin';
 import type { RemoteFile } from '../../src/lib/media/types';
 import type { ServiceAdapters } from '../../src/platform/adapters';
-import { addCleanup, createTemporaryDirectory } from './cleanup';
+import { createTemporaryDirectory } from './cleanup';
+import { startCore } from './coreSession';
 import { launchServices, type LaunchedServices } from './launchServices';
+import { recordLoggedErrors, type LoggedError } from './recordLoggedErrors';
 import type { Samba } from './samba';
 
 export interface CoreEnvironment {
   adapters: NodeAdapters;
   dataDirectory: string;
-  /** The arguments of every `logError` call. */
-  loggedErrors: { message: string; error: unknown }[];
+  loggedErrors: LoggedError[];
 }
 
 export interface SambaServiceOptions {
@@ -32,15 +32,9 @@ export interface SambaServices extends CoreEnvironment, LaunchedServices, SavedS
 /** A fresh install over the real SMB core. */
 export function createCoreEnvironment(overrides?: Partial<ServiceAdapters>): CoreEnvironment {
   const dataDirectory = createTemporaryDirectory();
-  const core = createCoreAdapters();
-  addCleanup(() => core.close());
-  const loggedErrors: CoreEnvironment['loggedErrors'] = [];
-  const adapters = createNodeAdapters({
-    dataDirectory,
-    smb: core.smb,
-    downloader: core.downloader,
-  });
-  adapters.logError = (message, error) => void loggedErrors.push({ message, error });
+  const { smb, downloader } = startCore();
+  const adapters = createNodeAdapters({ dataDirectory, smb, downloader });
+  const loggedErrors = recordLoggedErrors(adapters);
   return { adapters: Object.assign(adapters, overrides), dataDirectory, loggedErrors };
 }
 

@@ -11,6 +11,7 @@ import type { RemoteFile } from '../../src/lib/media/types';
 import type { ServiceAdapters } from '../../src/platform/adapters';
 import { addCleanup, createTemporaryDirectory } from './cleanup';
 import { launchServices, type LaunchedServices } from './launchServices';
+import { recordLoggedErrors, type LoggedError } from './recordLoggedErrors';
 
 const MAX_RETRY_DELAY_MS = 20;
 
@@ -28,8 +29,7 @@ export interface TestEnvironment {
   downloader: FakeDownloader;
   server: FakeServer;
   share: FakeShare;
-  /** The arguments of every `logError` call. */
-  loggedErrors: { message: string; error: unknown }[];
+  loggedErrors: LoggedError[];
 }
 
 export interface TestServices extends TestEnvironment, LaunchedServices, SavedShare {
@@ -47,9 +47,8 @@ export function createTestEnvironment(options: TestOptions = {}): TestEnvironmen
   const downloader = new FakeDownloader(smb, files);
   downloader.maxDelayMs = MAX_RETRY_DELAY_MS;
 
-  const loggedErrors: TestEnvironment['loggedErrors'] = [];
   const adapters = createNodeAdapters({ dataDirectory, smb, downloader, files });
-  adapters.logError = (message, error) => void loggedErrors.push({ message, error });
+  const loggedErrors = recordLoggedErrors(adapters);
   Object.assign(adapters, options.adapters);
   return { adapters, dataDirectory, smb, downloader, server, share, loggedErrors };
 }

@@ -25,7 +25,7 @@ export async function createDownloadCli(
   const dataDirectory = createTemporaryDirectory();
   const getArguments = (command: string, filePath: string): string[] => [
     command,
-    samba.getUrl(filePath).replace(`:${samba.port}/`, `:${proxy.port}/`),
+    samba.getUrl(filePath, proxy.port),
     '--data-dir',
     dataDirectory,
   ];

@@ -5,6 +5,7 @@ import { selectDownloads } from '../../src/db/queries/downloads';
 import type { Download, DownloadStatus } from '../../src/lib/downloads/types';
 import type { RemoteFile, Video } from '../../src/lib/media/types';
 import type { Services } from '../../src/services/createServices';
+import type { LocalCopy } from '../../src/services/downloads/downloadService';
 import { buildVideo } from './buildVideo';
 import { waitUntil } from './waitUntil';
 
@@ -39,6 +40,12 @@ export function buildVideoAtPath(
 export async function startDownloads(test: DownloadTest, ...paths: string[]): Promise<void> {
   await test.services.downloads.enqueueVideos(paths.map((path) => buildVideoAtPath(test, path)));
   await test.services.downloads.start();
+}
+
+/** Queues `video` in a download service that is running, and waits until it is complete. */
+export async function downloadVideo({ downloads }: Services, video: Video): Promise<LocalCopy> {
+  await downloads.enqueueVideos([video]);
+  return waitUntil(() => downloads.getLocalCopy(video.contentKey));
 }
 
 /** Waits for the download at `index` in the queue. */

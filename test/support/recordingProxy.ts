@@ -1,6 +1,6 @@
-import { once } from 'node:events';
-import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
+import { connect, createServer, type Socket } from 'node:net';
 import { pipeline } from 'node:stream';
+import { listenOnLoopback } from '../../dev/node/listenOnLoopback';
 import { addCleanup } from './cleanup';
 
 export interface RecordingProxy {
@@ -24,7 +24,7 @@ export async function startRecordingProxy(targetPort: number): Promise<Recording
     const target = connect({ host: '127.0.0.1', port: targetPort, noDelay: true });
     pipeline(client, target, client, () => clients.delete(client));
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const port = await listenOnLoopback(server);
 
   function setOnline(isOnline: boolean): void {
     acceptsConnections = isOnline;
@@ -35,7 +35,7 @@ export async function startRecordingProxy(targetPort: number): Promise<Recording
     server.close();
   });
   return {
-    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    url: `http://127.0.0.1:${port}`,
     getSentText: () => Buffer.concat(sentChunks).toString(),
     setOnline,
   };

@@ -73,14 +73,14 @@ export class Samba {
     );
   }
 
-  /** The URL that the diagnostic CLI takes. */
-  getUrl(relativePath = '', share = this.shareName): string {
+  /** The URL that the diagnostic CLI takes. `port` may be that of a delay proxy. */
+  getUrl(relativePath = '', port = this.port): string {
     const encodedPath = path.posix
-      .join(share, relativePath)
+      .join(this.shareName, relativePath)
       .split('/')
       .map(encodeURIComponent)
       .join('/');
-    return `smb://${TEST_LOGIN.username}@${this.host}:${this.port}/${encodedPath}`;
+    return `smb://${TEST_LOGIN.username}@${this.host}:${port}/${encodedPath}`;
   }
 
   /** Creates missing parents and returns the local path. */

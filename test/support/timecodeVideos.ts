@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
 import path from 'node:path';
-import { runProgram } from '../../bench/benchmark';
-import { getCachedDirectory } from '../../bench/syntheticTree';
 import { BYTES_PER_PIXEL, FRAME_HEIGHT, FRAME_WIDTH } from '../../dev/node/headlessVlcEngine';
+import { getCachedDirectory } from './getCachedDirectory';
+import { runProgram } from './runProgram';
 
 const BIT_COUNT = 8;
 const BRIGHTNESS_THRESHOLD = 128;

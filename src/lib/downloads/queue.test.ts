@@ -105,11 +105,10 @@ describe('any sequence of events', () => {
         let expectedIds: number[] = [];
         let addedCount = 0;
         for (const generated of generatedEvents) {
-          const nextEvent = (
+          const nextEvent =
             generated.type === 'added'
               ? { type: 'added', entries: [buildEntry(++addedCount, generated.serverId)] }
-              : generated
-          ) as QueueEvent;
+              : generated;
           if (nextEvent.type === 'added') expectedIds = [...expectedIds, addedCount];
           if (nextEvent.type === 'removed')
             expectedIds = expectedIds.filter((value) => !nextEvent.ids.includes(value));

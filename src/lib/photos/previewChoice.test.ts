@@ -1,4 +1,3 @@
-import type { PhotoContents } from './photoFile';
 import { listImageCandidates } from './previewChoice';
 
 function createContents(previewSizes: [number, number][], orientation = 1) {
@@ -8,7 +7,7 @@ function createContents(previewSizes: [number, number][], orientation = 1) {
     range: { offset: 0, length: 1 },
     isSelfOriented: false,
   }));
-  return { metadata: { width: 6000, height: 4000, orientation }, previews } as PhotoContents;
+  return { metadata: { width: 6000, height: 4000, orientation }, previews };
 }
 
 const listWidths = (...parameters: Parameters<typeof listImageCandidates>) =>
@@ -33,10 +32,10 @@ it('shows a JPEG by its own pixels', () => {
   expect(listWidths(createContents(PREVIEW_SIZES), 'screen', false)).toEqual(['file']);
 });
 
-it('passes over a preview with black bars', () => {
+it('skips a preview with black bars', () => {
   expect(listWidths(createContents([[640, 480]]), 'thumbnail', false)).toEqual(['file']);
 });
 
-it('passes over the preview of a mirrored JPEG, which a rotation cannot make upright', () => {
+it('skips the preview of a mirrored JPEG, which a rotation cannot make upright', () => {
   expect(listWidths(createContents(PREVIEW_SIZES, 2), 'thumbnail', false)).toEqual(['file']);
 });

@@ -1,4 +1,5 @@
 import { crawlFakeShare } from '../../../test/support/crawlFakeShare';
+import { downloadVideo } from '../../../test/support/downloads';
 import { drawPicture, inspectPicture } from '../../../test/support/photos/pictures';
 import { waitUntil } from '../../../test/support/waitUntil';
 import type { FrameRequest } from '../../platform/imaging';
@@ -10,7 +11,7 @@ const EPISODES = ['TV/Show/Season 1/Show S01E01.mkv', 'TV/Show/Season 1/Show S01
 const FRAME_WIDTH = 640;
 
 /** Each image is recognised by its width. */
-async function createTest(videoPaths: string[], imageWidths: Record<string, number> = {}) {
+async function createArtworkTest(videoPaths: string[], imageWidths: Record<string, number> = {}) {
   const files = Object.fromEntries(videoPaths.map((path) => [path, {}]));
   for (const [path, width] of Object.entries(imageWidths))
     files[path] = { content: await drawPicture({ width, height: 300 }) };
@@ -31,10 +32,9 @@ async function createTest(videoPaths: string[], imageWidths: Record<string, numb
     return result && (await inspectPicture(result.uri)).width;
   }
 
-  async function downloadVideo() {
+  async function completeDownload() {
     await downloads.start();
-    await downloads.enqueueVideos([video]);
-    await waitUntil(() => downloads.getLocalCopy(video.contentKey));
+    await downloadVideo(test.services, video);
     await downloads.stop();
   }
 
@@ -50,14 +50,17 @@ async function createTest(videoPaths: string[], imageWidths: Record<string, numb
     video,
     extractFrame,
     getArtworkWidth,
-    downloadVideo,
+    completeDownload,
     takeServerOffline,
     getDuration,
   };
 }
 
 it('uses the sidecar of each shape', async () => {
-  const { video, getArtworkWidth } = await createTest([MOVIE], { [POSTER]: 200, [FANART]: 500 });
+  const { video, getArtworkWidth } = await createArtworkTest([MOVIE], {
+    [POSTER]: 200,
+    [FANART]: 500,
+  });
   expect([
     await getArtworkWidth({ video }, 'poster'),
     await getArtworkWidth({ video }, 'landscape'),
@@ -65,7 +68,7 @@ it('uses the sidecar of each shape', async () => {
 });
 
 it('extracts one frame at 10% for both shapes when there is no sidecar', async () => {
-  const { video, artwork, extractFrame } = await createTest([MOVIE]);
+  const { video, artwork, extractFrame } = await createArtworkTest([MOVIE]);
   const poster = await artwork.getArtwork({ video }, 'poster');
   expect(await artwork.getArtwork({ video }, 'landscape')).toMatchObject({
     origin: 'frame',
@@ -75,19 +78,19 @@ it('extracts one frame at 10% for both shapes when there is no sidecar', async (
 });
 
 it('adds a blurred copy to a frame that serves as a poster', async () => {
-  const { video, artwork } = await createTest([MOVIE]);
+  const { video, artwork } = await createArtworkTest([MOVIE]);
   const { blurredUri } = await artwork.getArtwork({ video }, 'poster');
   expect((await inspectPicture(blurredUri)).width).toBe(12);
 });
 
 it('stores the duration that came with a frame', async () => {
-  const { video, artwork, getDuration } = await createTest([MOVIE]);
+  const { video, artwork, getDuration } = await createArtworkTest([MOVIE]);
   await artwork.getArtwork({ video }, 'poster');
   expect(await getDuration()).toBe(5400);
 });
 
 it('reads the duration of a movie with sidecars only once its landscape image is requested', async () => {
-  const { video, artwork, extractFrame, getDuration } = await createTest([MOVIE], {
+  const { video, artwork, extractFrame, getDuration } = await createArtworkTest([MOVIE], {
     [POSTER]: 200,
     [FANART]: 500,
   });
@@ -98,14 +101,16 @@ it('reads the duration of a movie with sidecars only once its landscape image is
 });
 
 it('falls back to a frame when the sidecar is damaged', async () => {
-  const { video, share, crawl, getArtworkWidth } = await createTest([MOVIE]);
+  const { video, share, crawl, getArtworkWidth } = await createArtworkTest([MOVIE]);
   share.addFile(POSTER, { content: 'damaged' });
   await crawl();
   expect(await getArtworkWidth({ video }, 'poster')).toBe(FRAME_WIDTH);
 });
 
 it('shows a poster that was replaced on the server', async () => {
-  const { video, share, crawl, getArtworkWidth } = await createTest([MOVIE], { [POSTER]: 200 });
+  const { video, share, crawl, getArtworkWidth } = await createArtworkTest([MOVIE], {
+    [POSTER]: 200,
+  });
   await getArtworkWidth({ video }, 'poster');
   share.addFile(POSTER, { content: await drawPicture({ width: 220, height: 300 }) });
   await crawl();
@@ -113,12 +118,14 @@ it('shows a poster that was replaced on the server', async () => {
 });
 
 it('gives an episode the poster of its show', async () => {
-  const { video, getArtworkWidth } = await createTest(EPISODES, { 'TV/Show/poster.jpg': 200 });
+  const { video, getArtworkWidth } = await createArtworkTest(EPISODES, {
+    'TV/Show/poster.jpg': 200,
+  });
   expect(await getArtworkWidth({ video }, 'poster')).toBe(200);
 });
 
 it('gives a show without a poster the frame of its first episode', async () => {
-  const { video, smb, artwork } = await createTest([
+  const { video, smb, artwork } = await createArtworkTest([
     'TV/Show/Specials/Show S00E01.mkv',
     ...EPISODES,
   ]);
@@ -129,7 +136,7 @@ it('gives a show without a poster the frame of its first episode', async () => {
 });
 
 it('does not probe an undecodable video twice', async () => {
-  const { video, artwork, extractFrame } = await createTest([MOVIE]);
+  const { video, artwork, extractFrame } = await createArtworkTest([MOVIE]);
   extractFrame.mockRejectedValue(new Error('no video stream'));
   expect([
     await artwork.getArtwork({ video }, 'poster'),
@@ -139,9 +146,8 @@ it('does not probe an undecodable video twice', async () => {
 });
 
 it('probes again after a failure that a lost connection caused', async () => {
-  const { video, server, services, serverId, extractFrame, getArtworkWidth } = await createTest([
-    MOVIE,
-  ]);
+  const { video, server, services, serverId, extractFrame, getArtworkWidth } =
+    await createArtworkTest([MOVIE]);
   extractFrame.mockImplementationOnce(async () => {
     server.isOnline = false;
     throw new Error('unexpected end of stream');
@@ -153,7 +159,7 @@ it('probes again after a failure that a lost connection caused', async () => {
 });
 
 it('closes the stream of a request that is cancelled, and remembers no failure', async () => {
-  const { video, smb, artwork, extractFrame, getArtworkWidth } = await createTest([MOVIE]);
+  const { video, smb, artwork, extractFrame, getArtworkWidth } = await createArtworkTest([MOVIE]);
   const controller = new AbortController();
   extractFrame.mockImplementationOnce(async () => {
     controller.abort();
@@ -166,8 +172,8 @@ it('closes the stream of a request that is cancelled, and remembers no failure',
 
 describe('a downloaded video', () => {
   it('keeps its own and its show’s artwork offline after the cache is cleared', async () => {
-    const test = await createTest(EPISODES, { 'TV/Show/poster.jpg': 200 });
-    await test.downloadVideo();
+    const test = await createArtworkTest(EPISODES, { 'TV/Show/poster.jpg': 200 });
+    await test.completeDownload();
     await test.artwork.pinArtwork(test.video);
     await test.services.thumbnails.clearCache();
     await test.takeServerOffline();
@@ -178,8 +184,8 @@ describe('a downloaded video', () => {
   });
 
   it('keeps a pinned poster when it is pinned again offline', async () => {
-    const test = await createTest([MOVIE], { [POSTER]: 200 });
-    await test.downloadVideo();
+    const test = await createArtworkTest([MOVIE], { [POSTER]: 200 });
+    await test.completeDownload();
     await test.artwork.pinArtwork(test.video);
     await test.services.thumbnails.clearCache();
     await test.takeServerOffline();
@@ -188,8 +194,8 @@ describe('a downloaded video', () => {
   });
 
   it('has its frame extracted from the local file', async () => {
-    const test = await createTest([MOVIE]);
-    await test.downloadVideo();
+    const test = await createArtworkTest([MOVIE]);
+    await test.completeDownload();
     await test.artwork.unpinArtwork(test.video);
     await test.services.thumbnails.clearCache();
     await test.takeServerOffline();
@@ -198,8 +204,8 @@ describe('a downloaded video', () => {
   });
 
   it('leaves no file behind when it is unpinned', async () => {
-    const test = await createTest([MOVIE]);
-    await test.downloadVideo();
+    const test = await createArtworkTest([MOVIE]);
+    await test.completeDownload();
     await test.artwork.pinArtwork(test.video);
     await test.artwork.pinArtwork(test.video);
     await test.artwork.unpinArtwork(test.video);

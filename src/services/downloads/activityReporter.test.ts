@@ -1,17 +1,13 @@
 import { createDownloadTest } from '../../../test/support/createDownloadTest';
-import {
-  MEGABYTE,
-  startDownloads,
-  waitForSavedBytes,
-  waitForStatus,
-} from '../../../test/support/downloads';
+import { startDownloads, waitForSavedBytes, waitForStatus } from '../../../test/support/downloads';
+import { MEBIBYTE } from '../../../test/support/units';
 import { waitUntil } from '../../../test/support/waitUntil';
 
 async function startHeldQueue() {
   const test = await createDownloadTest();
-  const release = test.downloader.holdAt(MEGABYTE);
+  const release = test.downloader.holdAt(MEBIBYTE);
   await startDownloads(test, 'A.mkv', 'B.mkv');
-  await waitForSavedBytes(test, MEGABYTE);
+  await waitForSavedBytes(test, MEBIBYTE);
   return { test, release, activity: test.adapters.downloadActivity };
 }
 

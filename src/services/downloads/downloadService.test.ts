@@ -1,22 +1,18 @@
 import { readdirSync } from 'node:fs';
-import { createDownloadTest, FILE_SIZE } from '../../../test/support/createDownloadTest';
 import {
-  buildVideoAtPath,
-  MEGABYTE,
-  startDownloads,
-  waitForSavedBytes,
-  waitForStatus,
-} from '../../../test/support/downloads';
+  createDownloadTest,
+  FILE_SIZE,
+  startHeldDownloads,
+} from '../../../test/support/createDownloadTest';
+import { buildVideoAtPath, startDownloads, waitForStatus } from '../../../test/support/downloads';
+import { MEBIBYTE } from '../../../test/support/units';
 import { waitUntil } from '../../../test/support/waitUntil';
 import { selectVideos } from '../../db/queries/videos';
 import { mediaItems } from '../../db/schema/mediaItems';
 import { downloads as downloadTable } from '../../db/schema/downloads';
 
-async function startHeldDownloads(...paths: string[]) {
-  const test = await createDownloadTest();
-  const release = test.downloader.holdAt(2 * MEGABYTE);
-  await startDownloads(test, ...paths);
-  await waitForSavedBytes(test, 2 * MEGABYTE);
+async function startHeldQueue(...paths: string[]) {
+  const { test, release } = await startHeldDownloads(...paths);
   const { downloads } = test.services;
   const listStatuses = () => downloads.getSnapshot().downloads.map(({ status }) => status);
   return {
@@ -29,35 +25,35 @@ async function startHeldDownloads(...paths: string[]) {
 }
 
 it('runs one download at a time', async () => {
-  const { test, listStatuses } = await startHeldDownloads('A.mkv', 'B.mkv');
+  const { test, listStatuses } = await startHeldQueue('A.mkv', 'B.mkv');
   expect(listStatuses()).toEqual(['downloading', 'queued']);
   expect(test.downloader.transfers).toHaveLength(1);
 });
 
 it('resumes a paused download from bytesDone', async () => {
-  const { test, downloads, ids } = await startHeldDownloads('A.mkv');
+  const { test, downloads, ids } = await startHeldQueue('A.mkv');
   await downloads.pauseDownloads(ids);
   await downloads.resumeDownloads(ids);
   await waitForStatus(test, 'done');
-  expect(test.downloader.transfers.map(({ offset }) => offset)).toEqual([0, 2 * MEGABYTE]);
+  expect(test.downloader.transfers.map(({ offset }) => offset)).toEqual([0, 2 * MEBIBYTE]);
 });
 
 it('starts the next download when the running one is paused', async () => {
-  const { test, downloads, ids, listStatuses } = await startHeldDownloads('A.mkv', 'B.mkv');
+  const { test, downloads, ids, listStatuses } = await startHeldQueue('A.mkv', 'B.mkv');
   await downloads.pauseDownloads(ids.slice(0, 1));
   await waitForStatus(test, 'done', 1);
   expect(listStatuses()).toEqual(['paused', 'done']);
 });
 
 it('deletes the partial file of a cancelled download', async () => {
-  const { test, downloads, ids } = await startHeldDownloads('A.mkv');
+  const { test, downloads, ids } = await startHeldQueue('A.mkv');
   await downloads.removeDownloads(ids);
   expect(readdirSync(`${test.dataDirectory}/documents/downloads`)).toEqual([]);
   expect(await test.services.database.select().from(downloadTable)).toEqual([]);
 });
 
 it('keeps a download in the list when its files cannot be deleted', async () => {
-  const { test, downloads, ids } = await startHeldDownloads('A.mkv');
+  const { test, downloads, ids } = await startHeldQueue('A.mkv');
   await downloads.pauseDownloads(ids);
   jest.spyOn(test.adapters.files, 'remove').mockRejectedValueOnce(new Error('EIO'));
   await expect(downloads.removeDownloads(ids)).rejects.toThrow('EIO');
@@ -65,7 +61,7 @@ it('keeps a download in the list when its files cannot be deleted', async () => 
 });
 
 it('runs a prioritized download next, also after a relaunch', async () => {
-  const { test, downloads, ids } = await startHeldDownloads('A.mkv', 'B.mkv', 'C.mkv');
+  const { test, downloads, ids } = await startHeldQueue('A.mkv', 'B.mkv', 'C.mkv');
   await downloads.prioritizeDownload(ids[2]);
   await (await test.relaunch()).downloads.start();
   await waitForStatus(test, 'done', 2);
@@ -94,7 +90,7 @@ it('rejects a video that has no source', async () => {
 });
 
 it('has no local copy before the last byte', async () => {
-  const { downloads } = await startHeldDownloads('A.mkv');
+  const { downloads } = await startHeldQueue('A.mkv');
   expect(await downloads.getLocalCopy('A.mkv')).toBeNull();
 });
 
@@ -111,7 +107,7 @@ it('removes only the watched downloads', async () => {
 });
 
 it('follows a contentKey that is rewritten during the transfer', async () => {
-  const { test, downloads, release } = await startHeldDownloads('A.mkv');
+  const { test, downloads, release } = await startHeldQueue('A.mkv');
   await test.services.database.update(downloadTable).set({ contentKey: 'reclassified' });
   test.services.events.emit('indexChanged');
   release();

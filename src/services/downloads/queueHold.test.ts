@@ -1,19 +1,7 @@
-import { createDownloadTest } from '../../../test/support/createDownloadTest';
-import {
-  MEGABYTE,
-  startDownloads,
-  waitForSavedBytes,
-  waitForStatus,
-} from '../../../test/support/downloads';
+import { createDownloadTest, startHeldDownloads } from '../../../test/support/createDownloadTest';
+import { startDownloads, waitForStatus } from '../../../test/support/downloads';
+import { MEBIBYTE } from '../../../test/support/units';
 import { waitUntil } from '../../../test/support/waitUntil';
-
-async function startHeldDownload() {
-  const test = await createDownloadTest();
-  test.downloader.holdAt(2 * MEGABYTE);
-  await startDownloads(test, 'A.mkv');
-  await waitForSavedBytes(test, 2 * MEGABYTE);
-  return test;
-}
 
 it('sends no request on mobile data by default', async () => {
   const test = await createDownloadTest();
@@ -32,16 +20,16 @@ it('downloads on mobile data once the preference is off', async () => {
 });
 
 it('interrupts a transfer when Wi-Fi is lost, and resumes it when Wi-Fi returns', async () => {
-  const test = await startHeldDownload();
+  const { test } = await startHeldDownloads('A.mkv');
   test.adapters.network.setNetworkType('cellular');
   expect(test.downloader.transfers[0].signal?.aborted).toBe(true);
   test.adapters.network.setNetworkType('wifi');
   await waitForStatus(test, 'done');
-  expect(test.downloader.transfers[1].offset).toBe(2 * MEGABYTE);
+  expect(test.downloader.transfers[1].offset).toBe(2 * MEBIBYTE);
 });
 
 it('shows a pause when the background time expires, and resumes on foreground', async () => {
-  const test = await startHeldDownload();
+  const { test } = await startHeldDownloads('A.mkv');
   const { downloadActivity, lifecycle } = test.adapters;
   lifecycle.setForeground(false);
   downloadActivity.emitEvent('backgroundTimeExpired');
@@ -56,7 +44,7 @@ it('shows a pause when the background time expires, and resumes on foreground', 
 });
 
 it('ignores an expiry that arrives in the foreground', async () => {
-  const test = await startHeldDownload();
+  const { test } = await startHeldDownloads('A.mkv');
   test.adapters.downloadActivity.emitEvent('backgroundTimeExpired');
   expect(test.downloader.transfers[0].signal?.aborted).toBe(false);
 });

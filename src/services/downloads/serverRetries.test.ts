@@ -2,7 +2,8 @@ import { saveShare } from '../../../dev/saveShare';
 import { TEST_LOGIN } from '../../../dev/testLogin';
 import { buildVideo } from '../../../test/support/buildVideo';
 import { createDownloadTest } from '../../../test/support/createDownloadTest';
-import { MEGABYTE, startDownloads, waitForStatus } from '../../../test/support/downloads';
+import { startDownloads, waitForStatus } from '../../../test/support/downloads';
+import { MEBIBYTE } from '../../../test/support/units';
 import { waitUntil } from '../../../test/support/waitUntil';
 
 /** The activity's own interval is also 1 s, so the first retry delay cannot be told from it. */
@@ -20,10 +21,10 @@ async function startWhileOffline() {
 
 it('resumes from bytesDone after a lost connection', async () => {
   const test = await createDownloadTest();
-  test.downloader.cutAt(2 * MEGABYTE);
+  test.downloader.cutAt(2 * MEBIBYTE);
   await startDownloads(test, 'A.mkv');
   await waitForStatus(test, 'done');
-  expect(test.downloader.transfers.map(({ offset }) => offset)).toEqual([0, 2 * MEGABYTE]);
+  expect(test.downloader.transfers.map(({ offset }) => offset)).toEqual([0, 2 * MEBIBYTE]);
 });
 
 it('doubles the retry delay up to 30 s, on the timer of the downloader', async () => {

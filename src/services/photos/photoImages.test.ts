@@ -11,7 +11,7 @@ import type { Rendition } from '../../lib/photos/previewChoice';
 
 const IMAGE_DATA_LENGTH = 1_000_000;
 
-async function createTest(path: string, content: Uint8Array) {
+async function createPhotoTest(path: string, content: Uint8Array) {
   const test = await createTestServices({ files: { [path]: { content } } });
   const getImage = (rendition: Rendition) =>
     test.services.photos.getImage(test.getRemoteFile(path), rendition, { priority: 'visible' });
@@ -23,7 +23,7 @@ async function createTest(path: string, content: Uint8Array) {
 it.each(Object.entries(RAW_BUILDERS))(
   'shows a portrait %s file upright in the grid and the viewer',
   async (extension, buildRaw) => {
-    const { inspectImage } = await createTest(
+    const { inspectImage } = await createPhotoTest(
       `shot.${extension}`,
       await buildRaw({ orientation: 6 }),
     );
@@ -38,12 +38,15 @@ it.each([
   [3, 'right'],
   [8, 'bottom'],
 ])('turns a RAW preview by orientation %i', async (orientation, redEdge) => {
-  const { inspectImage } = await createTest('shot.nef', await RAW_BUILDERS.nef({ orientation }));
+  const { inspectImage } = await createPhotoTest(
+    'shot.nef',
+    await RAW_BUILDERS.nef({ orientation }),
+  );
   expect(await inspectImage('screen')).toMatchObject({ redEdge });
 });
 
 it('transfers only the preview of a RAW file', async () => {
-  const { getImage, smb } = await createTest(
+  const { getImage, smb } = await createPhotoTest(
     'shot.cr3',
     await RAW_BUILDERS.cr3({ imageDataLength: IMAGE_DATA_LENGTH }),
   );
@@ -54,7 +57,7 @@ it('transfers only the preview of a RAW file', async () => {
 });
 
 it('downscales a JPEG without a preview once', async () => {
-  const { inspectImage, getImage, smb } = await createTest(
+  const { inspectImage, getImage, smb } = await createPhotoTest(
     'shot.jpg',
     await buildJpeg({ orientation: 6 }),
   );
@@ -68,13 +71,13 @@ it('makes the thumbnail of a camera JPEG from its preview', async () => {
     orientation: 6,
     imageDataLength: IMAGE_DATA_LENGTH,
   });
-  const { inspectImage } = await createTest('shot.jpg', jpeg);
+  const { inspectImage } = await createPhotoTest('shot.jpg', jpeg);
   expect(await inspectImage('thumbnail')).toEqual({ width: 280, height: 420, redEdge: 'top' });
 });
 
 it('decodes the embedded thumbnail of a HEIC file first, and then the whole file', async () => {
   const heic = await buildHeic({ imageDataLength: IMAGE_DATA_LENGTH });
-  const { getImage, adapters } = await createTest('shot.heic', heic);
+  const { getImage, adapters } = await createPhotoTest('shot.heic', heic);
   const decodedFiles: Buffer[] = [];
   adapters.imageResizer.resizeImage = async ({ sourceUri }) => {
     decodedFiles.push(await readUri(sourceUri));
@@ -90,7 +93,7 @@ it('decodes the embedded thumbnail of a HEIC file first, and then the whole file
 
 it.each(['shot.jpg', 'shot.cr3'])('does not retry the truncated file %s', async (path) => {
   const content = path.endsWith('jpg') ? await buildJpeg() : await RAW_BUILDERS.cr3();
-  const { getImage, smb } = await createTest(path, content.subarray(0, 300));
+  const { getImage, smb } = await createPhotoTest(path, content.subarray(0, 300));
   expect(await getImage('thumbnail')).toBeNull();
   smb.requests.length = 0;
   expect(await getImage('thumbnail')).toBeNull();
@@ -98,7 +101,7 @@ it.each(['shot.jpg', 'shot.cr3'])('does not retry the truncated file %s', async 
 });
 
 it('renders a damaged photo again once it has been replaced', async () => {
-  const { getImage, share } = await createTest('shot.jpg', new Uint8Array(10));
+  const { getImage, share } = await createPhotoTest('shot.jpg', new Uint8Array(10));
   await getImage('thumbnail');
   share.addFile('shot.jpg', { content: await buildJpeg() });
   expect(await getImage('thumbnail')).toMatchObject({ width: 480 });

@@ -19,7 +19,7 @@ const hasFixtureDate = async (photos: PhotoService) =>
     ({ sortTime }) => fromSortTime(sortTime) === FIXTURE_METADATA.takenAt,
   );
 
-async function createTest(files: FakeFileList) {
+async function crawlPhotos(files: FakeFileList) {
   const test = await crawlFakeShare(files);
   test.smb.requests.length = 0;
   return { ...test, photos: test.services.photos };
@@ -27,12 +27,12 @@ async function createTest(files: FakeFileList) {
 
 describe('the timeline', () => {
   it('is empty without photos', async () => {
-    const { photos } = await createTest([]);
+    const { photos } = await crawlPhotos([]);
     expect(await photos.getTimeline()).toEqual({ photoIds: [], months: [] });
   });
 
   it('orders by camera time, and by modification time without one', async () => {
-    const { photos } = await createTest({
+    const { photos } = await crawlPhotos({
       'older.jpg': { content: await buildJpeg({ dateTime: '2024:03:05 09:59:59' }) },
       'zero date.jpg': {
         content: await buildJpeg({ dateTime: '0000:00:00 00:00:00' }),
@@ -60,7 +60,7 @@ describe('the timeline', () => {
     const files = {};
     for (const [index, dateTime] of dateTimes.entries())
       files[`${index}.jpg`] = { content: await buildJpeg({ dateTime }) };
-    const { photos } = await createTest(files);
+    const { photos } = await crawlPhotos(files);
     await photos.readPendingMetadata();
     expect((await photos.getTimeline()).months).toEqual([
       { startTime: Date.UTC(2024, 2), photoCount: 1 },
@@ -71,7 +71,7 @@ describe('the timeline', () => {
 
   it('keeps every photo when a server reports absurd modification times', async () => {
     const years = [1601, 2024, 30828];
-    const { photos } = await createTest(
+    const { photos } = await crawlPhotos(
       Object.fromEntries(
         years.map((year) => [`${year}.jpg`, { modifiedAt: Date.UTC(year, 5, 15) }]),
       ),
@@ -82,7 +82,7 @@ describe('the timeline', () => {
   });
 
   it('has one entry for a RAW file and its JPEG, and for a Live Photo', async () => {
-    const { photos, getRemoteFile } = await createTest([
+    const { photos, getRemoteFile } = await crawlPhotos([
       'IMG_1.JPG',
       'IMG_1.CR3',
       'IMG_2.HEIC',
@@ -99,7 +99,7 @@ describe('the timeline', () => {
   });
 
   it('gives the viewer a window around any photo', async () => {
-    const { photos, getRemoteFile } = await createTest(
+    const { photos, getRemoteFile } = await crawlPhotos(
       Array.from({ length: 500 }, (_, index) => `${index}.jpg`),
     );
     const sequence = await openTimelineSequence(photos, getRemoteFile('499.jpg'));
@@ -136,7 +136,9 @@ describe('metadata', () => {
   });
 
   it('waits while a thumbnail is being rendered', async () => {
-    const { photos, services, smb } = await createTest({ 'a.jpg': { content: await buildJpeg() } });
+    const { photos, services, smb } = await crawlPhotos({
+      'a.jpg': { content: await buildJpeg() },
+    });
     const isRendering = jest.spyOn(services.thumbnails, 'isRendering').mockReturnValue(true);
     const completion = photos.readPendingMetadata();
     await waitUntil(() => isRendering.mock.calls.length > 1);
@@ -147,7 +149,7 @@ describe('metadata', () => {
   });
 
   it('continues when a server that went offline returns', async () => {
-    const { photos, server, services, serverId } = await createTest({
+    const { photos, server, services, serverId } = await crawlPhotos({
       'a.jpg': { content: await buildJpeg() },
     });
     server.isOnline = false;
@@ -160,7 +162,7 @@ describe('metadata', () => {
   });
 
   it('is not read again from a damaged or refused file', async () => {
-    const { photos, smb } = await createTest(['damaged.jpg', 'refused.jpg']);
+    const { photos, smb } = await crawlPhotos(['damaged.jpg', 'refused.jpg']);
     smb.onRequest = ({ path }) =>
       path === 'refused.jpg' ? Promise.reject(new SmbError('refused')) : undefined;
     await photos.readPendingMetadata();
@@ -169,7 +171,7 @@ describe('metadata', () => {
   });
 
   it('is tried again at the next launch for a file that was refused', async () => {
-    const { photos, smb } = await createTest({ 'a.jpg': { content: await buildJpeg() } });
+    const { photos, smb } = await crawlPhotos({ 'a.jpg': { content: await buildJpeg() } });
     smb.onRequest = () => Promise.reject(new SmbError('refused'));
     await photos.readPendingMetadata();
     smb.onRequest = undefined;
@@ -178,7 +180,7 @@ describe('metadata', () => {
   });
 
   it('survives a crawl that finds no change, and is then available offline', async () => {
-    const { photos, server, crawl, getRemoteFile } = await createTest({
+    const { photos, server, crawl, getRemoteFile } = await crawlPhotos({
       'a.jpg': { content: await buildJpeg() },
     });
     await photos.readPendingMetadata();
@@ -188,7 +190,7 @@ describe('metadata', () => {
   });
 
   it('is read again from a file that was edited', async () => {
-    const { photos, share, crawl } = await createTest({
+    const { photos, share, crawl } = await crawlPhotos({
       'a.jpg': { content: await buildJpeg({ dateTime: '2001:01:01 01:01:01' }) },
     });
     await photos.readPendingMetadata();
@@ -199,7 +201,7 @@ describe('metadata', () => {
   });
 
   it('has only null fields for a damaged file', async () => {
-    const { photos, getRemoteFile } = await createTest(['damaged.jpg']);
+    const { photos, getRemoteFile } = await crawlPhotos(['damaged.jpg']);
     await photos.readPendingMetadata();
     expect(new Set(Object.values(await photos.getMetadata(getRemoteFile('damaged.jpg'))))).toEqual(
       new Set([null]),

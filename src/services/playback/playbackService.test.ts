@@ -1,13 +1,8 @@
+import { downloadVideo } from '../../../test/support/downloads';
 import { createFakePlaybackFixture } from '../../../test/support/fakePlaybackFixture';
 import { playWithFakeEngine } from '../../../test/support/playWithFakeEngine';
 import { waitUntil } from '../../../test/support/waitUntil';
 import { playbackStates } from '../../db/schema/playbackStates';
-
-async function downloadVideo({ services: { downloads }, video }) {
-  await downloads.start();
-  await downloads.enqueueVideos([video]);
-  return waitUntil(() => downloads.getLocalCopy(video.contentKey));
-}
 
 describe('prefetching', () => {
   it('hands the prefetched stream to the player', async () => {
@@ -77,7 +72,8 @@ describe('prefetching', () => {
 describe('sessions', () => {
   it('plays the download although the server is reachable', async () => {
     const test = await createFakePlaybackFixture();
-    const localCopy = await downloadVideo(test);
+    await test.services.downloads.start();
+    const localCopy = await downloadVideo(test.services, test.video);
 
     const { source } = await test.openPlayback().waitForEngine();
 

@@ -3,20 +3,20 @@ import { RenderScheduler, type RenderPriority } from './renderScheduler';
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-function createTest() {
+function createSchedulerTest() {
   const scheduler = new RenderScheduler<string>();
   const startedKeys: string[] = [];
   const jobs = new Map<string, { finish(): void; signal: AbortSignal }>();
 
-  function request(key: string, priority: RenderPriority = 'visible') {
+  function requestJob(key: string, priority: RenderPriority = 'visible') {
     const controller = new AbortController();
-    const run = (signal: AbortSignal) =>
+    const runJob = (signal: AbortSignal) =>
       new Promise<string>((resolve) => {
         startedKeys.push(key);
         jobs.set(key, { signal, finish: () => resolve(key) });
       });
     const outcome = scheduler
-      .schedule(key, run, priority, controller.signal)
+      .schedule(key, runJob, priority, controller.signal)
       .catch((error) => error.code);
     return { outcome, cancel: () => controller.abort() };
   }
@@ -27,45 +27,45 @@ function createTest() {
   }
 
   function occupySlots() {
-    ['1', '2', '3', '4'].forEach((key) => request(key));
+    ['1', '2', '3', '4'].forEach((key) => requestJob(key));
     startedKeys.length = 0;
   }
 
-  return { scheduler, startedKeys, jobs, request, finishJob, occupySlots };
+  return { scheduler, startedKeys, jobs, requestJob, finishJob, occupySlots };
 }
 
 it('starts a waiting job only when a slot is free', async () => {
-  const { startedKeys, request, finishJob, occupySlots } = createTest();
+  const { startedKeys, requestJob, finishJob, occupySlots } = createSchedulerTest();
   occupySlots();
-  request('a');
+  requestJob('a');
   expect(startedKeys).toEqual([]);
   await finishJob('1');
   expect(startedKeys).toEqual(['a']);
 });
 
 it('starts an urgent job although every slot is taken', () => {
-  const { startedKeys, request, occupySlots } = createTest();
+  const { startedKeys, requestJob, occupySlots } = createSchedulerTest();
   occupySlots();
-  request('a', 'urgent');
+  requestJob('a', 'urgent');
   expect(startedKeys).toEqual(['a']);
 });
 
 it('starts the newest screenful first, from its top, and prefetches last', async () => {
-  const { startedKeys, request, finishJob, occupySlots } = createTest();
+  const { startedKeys, requestJob, finishJob, occupySlots } = createSchedulerTest();
   occupySlots();
-  request('old');
+  requestJob('old');
   jest.advanceTimersByTime(1000);
-  request('prefetch', 'prefetch');
-  request('top');
-  request('bottom');
+  requestJob('prefetch', 'prefetch');
+  requestJob('top');
+  requestJob('bottom');
   for (const key of ['1', '2', '3', '4', 'top', 'bottom']) await finishJob(key);
   expect(startedKeys).toEqual(['top', 'bottom', 'old', 'prefetch']);
 });
 
 it('never starts a job that was cancelled while it waited', async () => {
-  const { startedKeys, request, finishJob, occupySlots } = createTest();
+  const { startedKeys, requestJob, finishJob, occupySlots } = createSchedulerTest();
   occupySlots();
-  const { outcome, cancel } = request('a');
+  const { outcome, cancel } = requestJob('a');
   cancel();
   await finishJob('1');
   expect(await outcome).toBe('cancelled');
@@ -73,8 +73,8 @@ it('never starts a job that was cancelled while it waited', async () => {
 });
 
 it('keeps a shared job running until its last caller cancels', () => {
-  const { startedKeys, jobs, request } = createTest();
-  const [first, second] = [request('a'), request('a')];
+  const { startedKeys, jobs, requestJob } = createSchedulerTest();
+  const [first, second] = [requestJob('a'), requestJob('a')];
   first.cancel();
   expect(jobs.get('a').signal.aborted).toBe(false);
   second.cancel();
@@ -83,9 +83,9 @@ it('keeps a shared job running until its last caller cancels', () => {
 });
 
 it('runs a key again only after its cancelled job has ended', async () => {
-  const { startedKeys, request, finishJob } = createTest();
-  request('a').cancel();
-  const { outcome } = request('a');
+  const { startedKeys, requestJob, finishJob } = createSchedulerTest();
+  requestJob('a').cancel();
+  const { outcome } = requestJob('a');
   expect(startedKeys).toEqual(['a']);
   await finishJob('a');
   await finishJob('a');
@@ -93,12 +93,12 @@ it('runs a key again only after its cancelled job has ended', async () => {
 });
 
 it('holds earlier requests during playback and runs later ones one at a time', async () => {
-  const { scheduler, startedKeys, request, finishJob, occupySlots } = createTest();
+  const { scheduler, startedKeys, requestJob, finishJob, occupySlots } = createSchedulerTest();
   occupySlots();
-  request('library');
+  requestJob('library');
   scheduler.setPlaybackActive(true);
-  request('next episode');
-  request('poster');
+  requestJob('next episode');
+  requestJob('poster');
   for (const key of ['1', '2', '3', '4']) await finishJob(key);
   expect(startedKeys).toEqual(['next episode']);
   scheduler.setPlaybackActive(false);
@@ -106,8 +106,11 @@ it('holds earlier requests during playback and runs later ones one at a time', a
 });
 
 it('rejects running and later requests when it stops', async () => {
-  const { scheduler, request, finishJob } = createTest();
-  const running = request('a');
+  const { scheduler, requestJob, finishJob } = createSchedulerTest();
+  const running = requestJob('a');
   await Promise.all([scheduler.stop(), finishJob('a')]);
-  expect([await running.outcome, await request('b').outcome]).toEqual(['cancelled', 'cancelled']);
+  expect([await running.outcome, await requestJob('b').outcome]).toEqual([
+    'cancelled',
+    'cancelled',
+  ]);
 });

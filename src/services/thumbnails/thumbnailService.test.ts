@@ -5,7 +5,7 @@ import { createThumbnailService, type ThumbnailService } from './thumbnailServic
 
 const IMAGE_BYTE_COUNT = 100;
 
-async function createTest(maxCacheByteCount?: number) {
+async function createThumbnailTest(maxCacheByteCount?: number) {
   const test = await createTestServices();
   const thumbnails = createThumbnailService(test.services, maxCacheByteCount);
   const render = jest.fn(async (destination: LocalPath) => {
@@ -18,21 +18,21 @@ async function createTest(maxCacheByteCount?: number) {
 }
 
 it('renders once for concurrent requests', async () => {
-  const { getImage, render } = await createTest();
+  const { getImage, render } = await createThumbnailTest();
   const [first, second] = await Promise.all([getImage(), getImage()]);
   expect(first).toEqual(second);
   expect(render).toHaveBeenCalledTimes(1);
 });
 
 it('keeps an image across a relaunch', async () => {
-  const { getImage, render, relaunch } = await createTest();
+  const { getImage, render, relaunch } = await createThumbnailTest();
   const image = await getImage();
   expect(await getImage('a', (await relaunch()).thumbnails)).toEqual(image);
   expect(render).toHaveBeenCalledTimes(1);
 });
 
 it('evicts the least recently used images beyond its size limit', async () => {
-  const { getImage, thumbnails, adapters } = await createTest(3.5 * IMAGE_BYTE_COUNT);
+  const { getImage, thumbnails, adapters } = await createThumbnailTest(3.5 * IMAGE_BYTE_COUNT);
   const images = [await getImage('a'), await getImage('b'), await getImage('c')];
   await getImage('a');
   images.push(await getImage('d'));
@@ -46,21 +46,21 @@ it('evicts the least recently used images beyond its size limit', async () => {
 });
 
 it('renders again after the system has emptied the cache directory', async () => {
-  const { getImage, adapters } = await createTest();
+  const { getImage, adapters } = await createThumbnailTest();
   await getImage();
   await adapters.files.remove({ area: 'cache', path: 'thumbnails' });
   expect(await adapters.files.getFileSize((await getImage()).file)).toBe(IMAGE_BYTE_COUNT);
 });
 
 it('reports no size after the system has emptied the cache directory', async () => {
-  const { getImage, thumbnails, adapters } = await createTest();
+  const { getImage, thumbnails, adapters } = await createThumbnailTest();
   await getImage();
   await adapters.files.remove({ area: 'cache', path: 'thumbnails' });
   expect(await thumbnails.getCacheByteCount()).toBe(0);
 });
 
 it('remembers a decode failure until the cache is cleared', async () => {
-  const { getImage, render, thumbnails } = await createTest();
+  const { getImage, render, thumbnails } = await createThumbnailTest();
   render.mockRejectedValueOnce(new Error('corrupt'));
   expect([await getImage(), await getImage()]).toEqual([null, null]);
   await thumbnails.clearCache();
@@ -68,14 +68,14 @@ it('remembers a decode failure until the cache is cleared', async () => {
 });
 
 it('does not remember a network error', async () => {
-  const { getImage, render } = await createTest();
+  const { getImage, render } = await createThumbnailTest();
   render.mockRejectedValueOnce(new SmbError('unreachable'));
   await expect(getImage()).rejects.toMatchObject({ code: 'unreachable' });
   expect(await getImage()).toMatchObject({ width: 4 });
 });
 
 it('does not remember a failure on a full disk', async () => {
-  const { getImage, render, adapters } = await createTest();
+  const { getImage, render, adapters } = await createThumbnailTest();
   adapters.files.freeBytes = 0;
   render.mockRejectedValueOnce(new Error('write failed'));
   await expect(getImage()).rejects.toMatchObject({ code: 'storageFull' });
@@ -83,7 +83,7 @@ it('does not remember a failure on a full disk', async () => {
 });
 
 it('does not remember a failure in the background', async () => {
-  const { getImage, render, adapters } = await createTest();
+  const { getImage, render, adapters } = await createThumbnailTest();
   adapters.lifecycle.setForeground(false);
   render.mockRejectedValueOnce(new Error('the decoder was suspended'));
   await expect(getImage()).rejects.toMatchObject({ code: 'cancelled' });
@@ -91,7 +91,7 @@ it('does not remember a failure in the background', async () => {
 });
 
 it('serves cached images of an offline server, and fails at once for the others', async () => {
-  const { getImage, render, server, services, serverId } = await createTest();
+  const { getImage, render, server, services, serverId } = await createThumbnailTest();
   await getImage('cached');
   server.isOnline = false;
   await services.servers.checkServer(serverId);

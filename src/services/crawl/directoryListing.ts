@@ -2,28 +2,31 @@ import { CLASSIFIER_VERSION } from '../../lib/classification/classifyPath';
 import {
   findDirectoryArtwork,
   isTitleMarker,
-  parseSidecarName,
   selectArtworkCandidates,
 } from '../../lib/crawl/artworkNames';
+import { EntryBuffer } from '../../lib/crawl/entryBuffer';
 import { isIgnoredEntry, MAX_PATH_LENGTH, NO_MEDIA_FILE_NAME } from '../../lib/crawl/scope';
+import { StemRanges } from '../../lib/crawl/stemRanges';
 import type { ListedDirectory, ListingSlice } from '../../lib/crawl/types';
 import { listArtworkDirectories } from '../../lib/crawl/videoArtwork';
 import { hashText } from '../../lib/text/hash';
 import type { SmbEntry } from '../../platform/smb';
-import { forEachChunk, scheduleWork } from './timeSlicing';
+import { scheduleWork } from './timeSlicing';
 
 export type PendingDirectory = Omit<ListedDirectory, 'artwork' | 'hasTitleMarker'>;
 
-const MAX_AVERAGE_SLICE_SIZE = 125;
+const MAX_WHOLE_DIRECTORY_SIZE = 250;
+const AVERAGE_SLICE_SIZE = 64;
+const GROUPING_CHUNK_SIZE = 500;
 const HASH_MODULUS = 2 ** 52;
 
-/** Independent of the order of `entries`, which servers do not keep. */
-function hashEntries(entries: SmbEntry[]): number {
-  let sum = 0;
-  for (const { name, isDir, size, modifiedAt } of entries) {
-    sum = (sum + hashText(`${isDir ? '' : size}/${modifiedAt}/${name}`)) % HASH_MODULUS;
-  }
-  return sum;
+function hashEntry({ name, isDir, size, modifiedAt }: SmbEntry): number {
+  return hashText(`${isDir ? '' : size}/${modifiedAt}/${name}`);
+}
+
+/** A sum is independent of the order of the entries, which servers do not keep. */
+function addHashes(first: number, second: number): number {
+  return (first + second) % HASH_MODULUS;
 }
 
 /** Collects the pages of one directory, without the entries that are not indexed. */
@@ -34,7 +37,10 @@ export class DirectoryListing {
   hasNoMediaFile = false;
   /** Equal for two listings of one directory. */
   contentHash = 0;
-  private readonly entries: SmbEntry[] = [];
+  private readonly entries = new EntryBuffer();
+  private readonly entryHashes: number[] = [];
+  /** Chosen by hash, so that a new or changed file affects only its own slice and the previous one. */
+  private readonly boundaryNames: string[] = [];
   private readonly artworkCandidates: string[] = [];
   private hasTitleMarker = false;
 
@@ -51,25 +57,35 @@ export class DirectoryListing {
         this.overlongNames.push(entry.name);
       } else {
         entries.push(entry);
-        if (entry.isDir) this.subdirectories.push(entry);
+        this.addEntry(entry);
       }
     }
-    this.entries.push(...entries);
     this.artworkCandidates.push(...selectArtworkCandidates(path, entries));
     this.hasTitleMarker ||= entries.some(isTitleMarker);
-    this.contentHash = (this.contentHash + hashEntries(entries)) % HASH_MODULUS;
     return entries;
   }
 
   describeDirectory(): ListedDirectory {
-    const artwork = findDirectoryArtwork(this.pending.path, this.artworkCandidates);
-    return { ...this.pending, artwork, hasTitleMarker: this.hasTitleMarker };
+    const { path, qualifiedPath, parent, correction } = this.pending;
+    const artwork = findDirectoryArtwork(path, this.artworkCandidates);
+    return {
+      path,
+      qualifiedPath,
+      parent,
+      correction,
+      artwork,
+      hasTitleMarker: this.hasTitleMarker,
+    };
   }
 
-  /** Splits by stem, so that a file stays with its artwork, its RAW file and its clip. */
-  async createSlices(shareId: number, directory: ListedDirectory): Promise<ListingSlice[]> {
-    if (this.entries.length === 0) return [];
-    const isWholeDirectory = this.entries.length <= 2 * MAX_AVERAGE_SLICE_SIZE;
+  /** Creates each slice only when `onSlice` has accepted the previous one. */
+  async emitSlices(
+    shareId: number,
+    directory: ListedDirectory,
+    onSlice: (slice: ListingSlice) => Promise<void>,
+  ): Promise<void> {
+    if (this.entries.length === 0) return;
+    const isWholeDirectory = this.entries.length <= MAX_WHOLE_DIRECTORY_SIZE;
     const { path, correction, hasTitleMarker } = directory;
     const artwork = listArtworkDirectories(directory).map((candidate) => candidate.artwork);
     const context = JSON.stringify([
@@ -81,32 +97,42 @@ export class DirectoryListing {
       isWholeDirectory,
       artwork,
     ]);
-    const createSlice = (entries: SmbEntry[], entriesHash: number): ListingSlice => ({
-      directory,
-      entries,
-      isWholeDirectory,
-      hash: hashText(`${entriesHash}${context}`),
-    });
-    if (isWholeDirectory) return [createSlice(this.entries, this.contentHash)];
-
-    // With a power of two, a new file changes one slice unless the directory has doubled.
-    const sliceCount = 2 ** Math.ceil(Math.log2(this.entries.length / MAX_AVERAGE_SLICE_SIZE));
-    const groups = Array.from({ length: sliceCount }, (): SmbEntry[] => []);
-    await forEachChunk(this.entries, MAX_AVERAGE_SLICE_SIZE, (entries) =>
-      scheduleWork(() => {
-        for (const entry of entries) {
-          groups[
-            Math.floor(
-              (hashText(parseSidecarName(entry.name).baseStem) / HASH_MODULUS) * sliceCount,
-            )
-          ]?.push(entry);
-        }
-      }),
-    );
-    const slices: ListingSlice[] = [];
-    for (const entries of groups.filter(({ length }) => length > 0)) {
-      slices.push(createSlice(entries, await scheduleWork(() => hashEntries(entries))));
+    const groups = isWholeDirectory ? [[...this.entryHashes.keys()]] : await this.groupByStem();
+    for (const indexes of groups) {
+      const entries = indexes.map((index) => this.entries.getEntry(index));
+      const entriesHash = indexes.reduce(
+        (sum, index) => addHashes(sum, this.entryHashes[index] ?? 0),
+        0,
+      );
+      await onSlice({
+        directory,
+        entries,
+        isWholeDirectory,
+        hash: hashText(`${entriesHash}${context}`),
+      });
     }
-    return slices;
+  }
+
+  private addEntry(entry: SmbEntry): void {
+    const hash = hashEntry(entry);
+    this.entries.addEntry(entry);
+    this.entryHashes.push(hash);
+    this.contentHash = addHashes(this.contentHash, hash);
+    if (hash < HASH_MODULUS / AVERAGE_SLICE_SIZE) this.boundaryNames.push(entry.name);
+    if (entry.isDir) this.subdirectories.push(entry);
+  }
+
+  /** Resolves to groups of entry indexes in alphabetical order, which SQLite inserts fastest. */
+  private async groupByStem(): Promise<number[][]> {
+    const ranges = await scheduleWork(() => new StemRanges(this.boundaryNames));
+    const groups = Array.from({ length: this.boundaryNames.length + 1 }, (): number[] => []);
+    for (let start = 0; start < this.entries.length; start += GROUPING_CHUNK_SIZE) {
+      const end = Math.min(start + GROUPING_CHUNK_SIZE, this.entries.length);
+      await scheduleWork(() => {
+        for (let index = start; index < end; index += 1)
+          groups[ranges.findRangeIndex(this.entries.getEntry(index).name)]?.push(index);
+      });
+    }
+    return groups.filter(({ length }) => length > 0);
   }
 }

@@ -136,7 +136,7 @@ export class TreeWalker {
         reason: 'pathTooLong',
       });
     }
-    for (const slice of await listing.createSlices(root.shareId, directory)) await onSlice(slice);
+    await listing.emitSlices(root.shareId, directory, onSlice);
   }
 
   /** Resolves to null for a directory that is not indexed. */

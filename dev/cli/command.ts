@@ -1,9 +1,12 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { SmbError } from '../../src/lib/errors/smbError';
 import type { SharePath } from '../../src/lib/media/types';
+import type { SqlDriver } from '../../src/platform/storage';
 import type { Services } from '../../src/services/createServices';
+import { openThreadedSqlDriver } from '../node/threadedSqlDriver';
 import { saveShare } from '../saveShare';
 import { parseSmbUrl } from './smbUrl';
 
@@ -24,6 +27,35 @@ export function requireDataDirectory({ dataDirectory }: CommandArguments): strin
   return dataDirectory;
 }
 
+async function runWithCore(
+  dataDirectory: string,
+  sqlDriver: SqlDriver,
+  work: (services: Services) => Promise<void>,
+): Promise<void> {
+  // Loaded here, so that a command without services starts sooner.
+  const loadModule = createRequire(__filename);
+  const { createCoreAdapters } = loadModule(
+    '../node/createCoreAdapters',
+  ) as typeof import('../node/createCoreAdapters');
+  const { createNodeAdapters } = loadModule(
+    '../node/createNodeAdapters',
+  ) as typeof import('../node/createNodeAdapters');
+  const { createServices } = loadModule(
+    '../../src/services/createServices',
+  ) as typeof import('../../src/services/createServices');
+
+  const core = createCoreAdapters();
+  try {
+    const services = await createServices({
+      ...createNodeAdapters({ dataDirectory, smb: core.smb, downloader: core.downloader }),
+      openSqlDriver: async () => sqlDriver,
+    });
+    await work(services).finally(() => services.close());
+  } finally {
+    await core.close();
+  }
+}
+
 /**
  * Runs `work` with the real services, which are not started. Without `dataDirectory` their data is
  * temporary. The password stays in memory.
@@ -32,20 +64,14 @@ export async function runWithServices(
   dataDirectory: string | undefined,
   work: (services: Services) => Promise<void>,
 ): Promise<void> {
-  // Imported here, so that a command without services does not need the compiled core.
-  const { createCoreAdapters } = await import('../node/createCoreAdapters');
-  const { createNodeAdapters } = await import('../node/createNodeAdapters');
-  const { createServices } = await import('../../src/services/createServices');
-
-  const core = createCoreAdapters();
   const directory = dataDirectory ?? mkdtempSync(path.join(tmpdir(), 'homereel-cli-'));
+  mkdirSync(directory, { recursive: true });
+  // The driver's thread starts while the services load.
+  const sqlDriver = openThreadedSqlDriver(directory);
   try {
-    const services = await createServices(
-      createNodeAdapters({ dataDirectory: directory, smb: core.smb, downloader: core.downloader }),
-    );
-    await work(services).finally(() => services.close());
+    await runWithCore(directory, sqlDriver, work);
   } finally {
-    await core.close();
+    await sqlDriver.close();
     if (dataDirectory === undefined) rmSync(directory, { recursive: true, force: true });
   }
 }

@@ -1,4 +1,6 @@
+import { createRequire } from 'node:module';
 import path from 'node:path';
+import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 import { getErrorCode, SmbError } from '../../src/lib/errors/smbError';
 import { listModules } from '../node/listModules';
@@ -37,7 +39,10 @@ async function runCli(): Promise<void> {
   // npm runs scripts in the project root, and passes the caller's directory in INIT_CWD.
   const dataDirectory =
     values['data-dir'] && path.resolve(process.env.INIT_CWD ?? '', values['data-dir']);
-  const { runCommand } = (await import(moduleUrl)) as { runCommand: Command };
+  // `import()` would need tsx's loader thread, which slows the start of every command.
+  const { runCommand } = createRequire(__filename)(fileURLToPath(moduleUrl)) as {
+    runCommand: Command;
+  };
   await runCommand({ url, dataDirectory: dataDirectory || undefined });
 }
 

@@ -1,5 +1,4 @@
 import { mkdirSync } from 'node:fs';
-import path from 'node:path';
 import type { ServiceAdapters } from '../../src/platform/adapters';
 import type { TransferFileStore } from '../fake-smb/transferFileStore';
 import {
@@ -8,7 +7,7 @@ import {
 } from '../fakes/createFakeSystemAdapters';
 import { createNodeFileStore } from './fileStore';
 import { createFfmpegVideoProbe, createSharpImageResizer } from './imaging';
-import { openNodeSqlDriver } from './sqlDriver';
+import { getDatabasePath, openNodeSqlDriver } from './sqlDriver';
 
 export type NodeAdapters = Omit<ServiceAdapters, keyof FakeSystemAdapters> &
   FakeSystemAdapters & { files: TransferFileStore };
@@ -31,7 +30,7 @@ export function createNodeAdapters({
     smb,
     downloader,
     files,
-    openSqlDriver: async () => openNodeSqlDriver(path.join(dataDirectory, 'homereel.db')),
+    openSqlDriver: async () => openNodeSqlDriver(getDatabasePath(dataDirectory)),
     imageResizer: createSharpImageResizer(files),
     videoProbe: createFfmpegVideoProbe(files),
     logError: (message, error) => console.error(message, error),

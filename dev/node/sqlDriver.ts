@@ -1,7 +1,12 @@
+import path from 'node:path';
 import Database from 'better-sqlite3';
 import type { SqlDriver, SqlValue } from '../../src/platform/storage';
 
 const MAX_CACHED_STATEMENT_COUNT = 256;
+
+export function getDatabasePath(dataDirectory: string): string {
+  return path.join(dataDirectory, 'homereel.db');
+}
 
 export function openNodeSqlDriver(filePath: string): SqlDriver {
   const database = new Database(filePath);

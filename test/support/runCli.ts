@@ -24,7 +24,7 @@ export function startCli(
   cliArguments: string[],
   { input, password = TEST_LOGIN.password }: CliOptions = {},
 ): CliProcess {
-  const child = spawn(process.execPath, ['--import', 'tsx', CLI_PATH, ...cliArguments], {
+  const child = spawn(process.execPath, ['--require', 'tsx/cjs', CLI_PATH, ...cliArguments], {
     env: { ...process.env, SMB_PASSWORD: password },
   });
   const lines: CliProcess['lines'] = [];

@@ -3,12 +3,12 @@ import path from 'node:path';
 import type { Browser, Page } from 'playwright-core';
 import type { Scene } from './scene';
 import { VIEWPORTS, type ViewportName } from './viewports';
+import { waitUntilSettled } from './waitUntilSettled';
 
 export const OUTPUT_DIRECTORY = path.join(__dirname, '../../.cache/screenshots');
 /** Includes Metro's first bundling. */
 const LAUNCH_TIMEOUT_MS = 240_000;
 const ACTION_TIMEOUT_MS = 30_000;
-const SETTLE_TIMES = { quietMs: 600, maxChangingMs: 2000, maxMs: 20_000 };
 
 export interface SceneOptions {
   url: string;
@@ -45,24 +45,6 @@ function createSceneUrl(scene: Scene, { url, appearance, textScale }: SceneOptio
   for (const [name, isSet] of Object.entries(flags)) if (isSet) sceneUrl.searchParams.set(name, '');
   if (textScale !== 1) sceneUrl.searchParams.set('textScale', String(textScale));
   return sceneUrl.href;
-}
-
-/** Waits until, for a moment, no image is being made and no element or image has changed. */
-function waitUntilSettled(page: Page): Promise<void> {
-  return page.evaluate(async ({ quietMs, maxChangingMs, maxMs }) => {
-    const startedAt = performance.now();
-    let changedAt = startedAt;
-    const observer = new MutationObserver(() => {
-      // A screen with a running clock never stops changing.
-      if (performance.now() - startedAt < maxChangingMs) changedAt = performance.now();
-    });
-    observer.observe(document.body, { childList: true, subtree: true, attributeFilter: ['src'] });
-    while (performance.now() < Math.min(changedAt + quietMs, startedAt + maxMs)) {
-      await new Promise((resolve) => setTimeout(resolve, 20));
-      if (window.homereel?.hasPendingJobs()) changedAt = performance.now();
-    }
-    observer.disconnect();
-  }, SETTLE_TIMES);
 }
 
 async function openPage(browser: Browser, scene: Scene, options: SceneOptions): Promise<Page> {

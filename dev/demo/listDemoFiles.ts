@@ -84,8 +84,8 @@ function listMovieFiles(): DemoFile[] {
     const versions =
       movie.title === 'Beyond the Rings'
         ? [
-            describeClip(`${stem} - 1080p`, movie, modifiedAt),
-            { ...describeClip(`${stem} - 2160p`, movie, modifiedAt), size: 9_480_000_000 },
+            describeClip(`${stem} - 720p`, movie, modifiedAt),
+            { ...describeClip(`${stem} - 1080p`, movie, modifiedAt), size: 9_480_000_000 },
           ]
         : [video];
     return [...versions, ...artwork, ...(index < 2 ? describeSubtitles(stem) : [])];

@@ -1,5 +1,6 @@
 /// <reference types="expo/types/metro-require" />
 import { Asset } from 'expo-asset';
+import type { VideoProbe } from '../../src/platform/imaging';
 import { listDemoFiles, type DemoFile } from '../demo/listDemoFiles';
 import { CHUNK_SIZE, readFakeFile } from '../fake-smb/fakeFile';
 import type { FakeServer } from '../fake-smb/fakeServer';
@@ -9,8 +10,12 @@ import type { PublishStream } from '../fake-smb/streamPublisher';
 import { trackJob } from './pendingJobs';
 
 export const DEMO_SHARE_NAME = 'Media';
+const GUEST_PATH_PATTERN = /^(Movies\/[A-C]|TV\/Wild|Home Videos\/2025|Photos\/2025)/;
 const LATENCY_MS = 4;
 const demoMedia = require.context('../demo/media');
+
+/** The demo clips are small, so their probed size is that of the video that they stand for. */
+const FULL_HD_SIZE = { width: 1920, height: 1080 };
 
 export interface DemoNetwork {
   smb: FakeSmbClient;
@@ -35,7 +40,13 @@ export function addDemoFiles(share: FakeShare, files: DemoFile[]): void {
   }
 }
 
-/** A NAS with the demo share, and a computer with an empty share for guests. */
+export function reportFullHd(probe: VideoProbe): VideoProbe {
+  return {
+    extractFrame: async (request) => ({ ...(await probe.extractFrame(request)), ...FULL_HD_SIZE }),
+  };
+}
+
+/** A NAS with the demo share, and a computer that shares a part of it with guests. */
 export function createDemoNetwork(): DemoNetwork {
   const smb = new FakeSmbClient(trackJob(publishBlobStream));
   smb.latencyMs = LATENCY_MS;
@@ -48,6 +59,9 @@ export function createDemoNetwork(): DemoNetwork {
 
   const guestServer = smb.addServer('Study PC', 'study-pc.local');
   guestServer.allowsGuest = true;
-  guestServer.addShare('Shared');
+  addDemoFiles(
+    guestServer.addShare('Shared'),
+    listDemoFiles().filter(({ path }) => GUEST_PATH_PATTERN.test(path)),
+  );
   return { smb, server, share };
 }

@@ -52,10 +52,12 @@ export function createVideoElementProbe(files: FileStore): VideoProbe {
     extractFrame: trackJob(async ({ sourceUri, positionRatio, ...request }: FrameRequest) => {
       const video = Object.assign(document.createElement('video'), {
         crossOrigin: 'anonymous',
+        // With the default, Chromium suspends the decoder after the metadata and can lose the frame.
+        preload: 'auto',
         src: sourceUri,
       });
       try {
-        await waitForVideoEvent(video, 'loadedmetadata');
+        await waitForVideoEvent(video, 'loadeddata');
         video.currentTime = video.duration * positionRatio;
         await waitForVideoEvent(video, 'seeked');
         await writeResizedImage(files, await createImageBitmap(video), request);

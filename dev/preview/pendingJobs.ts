@@ -1,15 +1,15 @@
 let pendingJobCount = 0;
 
-/** Whether media is being fetched or decoded, which a screenshot should wait for. */
+/** Whether a query runs or media is being fetched or decoded, which a screenshot should wait for. */
 export function hasPendingJobs(): boolean {
   return pendingJobCount > 0;
 }
 
-export function trackJob<Request, Result>(
-  run: (request: Request) => Promise<Result>,
-): (request: Request) => Promise<Result> {
-  return (request) => {
+export function trackJob<Parameters extends unknown[], Result>(
+  run: (...parameters: Parameters) => Promise<Result>,
+): (...parameters: Parameters) => Promise<Result> {
+  return (...parameters) => {
     pendingJobCount += 1;
-    return run(request).finally(() => (pendingJobCount -= 1));
+    return run(...parameters).finally(() => (pendingJobCount -= 1));
   };
 }

@@ -6,6 +6,7 @@ import type { Video } from '../../src/lib/media/types';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import type { PlatformAdapters } from '../../src/platform/adapters';
 import { openSqlDriver } from '../../src/platform/phone/sqlDriver';
+import type { SqlDriver } from '../../src/platform/storage';
 import type { Services } from '../../src/services/createServices';
 import { loadPreferenceService } from '../../src/services/preferences/preferenceService';
 import { listUnusualTitleFiles } from '../demo/listDemoFiles';
@@ -13,12 +14,12 @@ import { FakeDownloader } from '../fake-smb/fakeDownloader';
 import { createFakeSystemAdapters } from '../fakes/createFakeSystemAdapters';
 import { FakeMapView } from '../fakes/FakeMapView';
 import { connectToBridge } from './connectToBridge';
-import { addDemoFiles, createDemoNetwork } from './demoNetwork';
+import { addDemoFiles, createDemoNetwork, reportFullHd } from './demoNetwork';
 import { loadBrowserFileStore } from './fileStore';
 import { HtmlVideoView } from './HtmlVideoView';
 import { createCanvasImageResizer, createVideoElementProbe } from './imaging';
 import { showLoginHint } from './loginHint';
-import { hasPendingJobs } from './pendingJobs';
+import { hasPendingJobs, trackJob } from './pendingJobs';
 import { seedLibrary } from './seedLibrary';
 import { simulateTextScale } from './textScale';
 
@@ -38,6 +39,13 @@ async function findVideo({ database }: Services, title: string): Promise<Video> 
   return video;
 }
 
+async function openBrowserSqlDriver(): Promise<SqlDriver> {
+  const driver = await openSqlDriver();
+  // A browser has no shared memory for WAL; without this, every write is flushed to disk.
+  await driver.executeScript('PRAGMA locking_mode = EXCLUSIVE');
+  return { ...driver, executeQuery: trackJob(driver.executeQuery) };
+}
+
 /** Builds the browser's adapters. docs/development.md lists the query `parameters`. */
 export async function preparePreview(parameters: URLSearchParams): Promise<Preview> {
   // A browser cannot detect a screen reader, and react-native-web always reports one.
@@ -50,6 +58,7 @@ export async function preparePreview(parameters: URLSearchParams): Promise<Previ
   const files = await loadBrowserFileStore();
   const downloader = new FakeDownloader(smb, files);
   downloader.chunkDelayMs = bridgeToken ? 0 : DOWNLOAD_CHUNK_DELAY_MS;
+  const videoProbe = createVideoElementProbe(files);
   const systemAdapters = createFakeSystemAdapters();
 
   const adapters: PlatformAdapters = {
@@ -60,9 +69,9 @@ export async function preparePreview(parameters: URLSearchParams): Promise<Previ
     smb,
     downloader,
     files,
-    openSqlDriver: () => openSqlDriver(),
+    openSqlDriver: openBrowserSqlDriver,
     imageResizer: createCanvasImageResizer(files),
-    videoProbe: createVideoElementProbe(files),
+    videoProbe: bridgeToken ? videoProbe : reportFullHd(videoProbe),
     VideoView: HtmlVideoView,
     MapView: FakeMapView,
     logError: (message, error) => console.warn(message, error),

@@ -61,6 +61,11 @@ export const scenes: Scene[] = [
       await capture('parts');
       await navigate('VideoDetail', { contentKey: 'removed' });
       await capture('removed');
+      await app.evaluate(({ services }) => {
+        services.library.getVideoDetail = () => new Promise(() => {});
+      });
+      await navigate('VideoDetail', { contentKey: 'pending' });
+      await capture('loading');
     },
   },
 ];

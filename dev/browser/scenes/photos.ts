@@ -156,6 +156,23 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'return',
+    async run(context) {
+      const { page, capture } = context;
+      await openTimeline(context);
+      await page.getByRole('button', { name: /^IMG_4907/ }).click();
+      const filmstrip = page.getByTestId('filmstrip');
+      while ((await page.locator('[aria-valuetext^="IMG_37"]').count()) === 0)
+        await filmstrip.getByRole('button').last().dispatchEvent('click');
+      await page.getByRole('button', { name: 'Close' }).click();
+      await filmstrip.waitFor({ state: 'detached' });
+      await page.getByTestId('photo-timeline').evaluate((list) => {
+        if (list.scrollTop === 0) throw new Error('The timeline did not follow the viewer');
+      });
+      await capture();
+    },
+  },
+  {
     name: 'gestures',
     async run(context) {
       const { page, capture } = context;

@@ -44,7 +44,7 @@ it('launches again after a failure', async () => {
     />,
   );
 
-  await pressButton('Try again');
+  await pressButton('Retry');
 
   expect(await screen.findByText('Welcome to Homereel')).toBeVisible();
 });

@@ -126,10 +126,11 @@ const useStyles = createStylesHook((colors) => ({
     boxShadow: FLOATING_SHADOW,
   },
   blur: { ...StyleSheet.absoluteFill, borderRadius: TAB_BAR_HEIGHT / 2, overflow: 'hidden' },
+  // It grows from its label's width, so that the longest label keeps a margin on a narrow phone.
   tab: {
     flexGrow: 1,
     minWidth: 52,
-    flexBasis: 0,
+    paddingHorizontal: 7,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,

@@ -24,7 +24,12 @@ export type RootStackParams = {
   SearchGroup: { query: string; group: 'movies' | 'shows' | 'episodes' | 'homeVideos' | 'photos' };
   Player: { video: Video; startsOver?: boolean };
   /** Swipes move through all photos, or through the photos and videos of the file's directory. */
-  PhotoViewer: { file: RemoteFile; scope: 'timeline' | 'directory' };
+  PhotoViewer: {
+    file: RemoteFile;
+    scope: 'timeline' | 'directory';
+    /** The timeline beneath the viewer follows its swipes. */
+    scrollsTimeline?: boolean;
+  };
   /** The link `homereel://pair?url=…&code=…` opens it with both parameters. */
   Sync: { url?: string; code?: string } | undefined;
   Privacy: undefined;

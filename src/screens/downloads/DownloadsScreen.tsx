@@ -38,7 +38,7 @@ export function DownloadsScreen(): ReactElement {
         const { serverId, serverName } = item.download;
         return (
           <Notice
-            icon="key"
+            icon="key-outline"
             tone="danger"
             title={`${serverName ?? 'The server'} needs your password`}
             message="Its downloads continue afterwards."

@@ -36,7 +36,11 @@ export function LibraryEmptyState({ tab }: { tab: LibraryTab }): ReactElement | 
     if (shares.some(({ crawlState }) => crawlState === 'crawling' || crawlState === 'queued')) {
       return { message: 'Indexing is under way. Items appear here as they are found.' };
     }
-    const action = { label: 'Index again', onPress: () => crawl.mutate(), isBusy: crawl.isPending };
+    const action = {
+      label: 'Update library',
+      onPress: () => crawl.mutate(),
+      isBusy: crawl.isPending,
+    };
     if (
       shares.some(({ crawlState, lastCrawlAt }) => crawlState === 'error' || lastCrawlAt === null)
     ) {

@@ -2,13 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LibraryItem, LibrarySection, LibraryVideo } from '../../lib/library/types';
 import { spacing } from '../../ui/tokens';
-import { ItemTile, PlayCard } from '../shared/items/ItemTile';
+import { PlayCard, renderItemTile } from '../shared/items/ItemTile';
 import { SectionHeading, Shelf } from '../shared/items/Shelf';
 import { SECTION_APPEARANCE } from './sections';
-
-export function renderItemTile(item: LibraryItem, width: number): ReactElement {
-  return <ItemTile item={item} width={width} />;
-}
 
 function renderPlayCard(item: LibraryVideo, width: number): ReactElement {
   return <PlayCard item={item} width={width} />;

@@ -11,10 +11,11 @@ import {
 import { usePreference } from '../../state/preferences';
 import { useColors } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
+import { renderItemTile } from '../shared/items/ItemTile';
 import { TileGrid } from '../shared/items/TileGrid';
 import { GridHeading } from './GridHeading';
 import { FilterEmptyState, LibraryEmptyState } from './LibraryEmptyState';
-import { PlayShelf, RecentlyAddedShelf, renderItemTile } from './LibraryShelves';
+import { PlayShelf, RecentlyAddedShelf } from './LibraryShelves';
 import { SECTION_APPEARANCE } from './sections';
 
 /** In a smaller section, Recently Added would only repeat the grid. */

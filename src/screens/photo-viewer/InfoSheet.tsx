@@ -43,7 +43,7 @@ export function InfoSheet({ file, isOpen, onClose }: InfoSheetProps): ReactEleme
             icon={errorCode === 'unreachable' ? 'cloud-offline-outline' : 'alert-circle-outline'}
             title={errorCode === 'unreachable' ? 'Server offline' : getErrorText(errorCode).title}
             message="The camera details have not been read yet."
-            action={{ label: 'Try again', onPress: refetch }}
+            action={{ label: 'Retry', onPress: refetch }}
           />
         )}
         {metadata && <CameraCard metadata={metadata} />}

@@ -47,7 +47,7 @@ function useProblem(file: RemoteFile): Problem | null {
       title: 'Server offline',
       message: `The full photo is on ${server.displayName}.`,
       action: {
-        label: serverCheck.isPending ? 'Trying…' : 'Try again',
+        label: serverCheck.isPending ? 'Checking…' : 'Retry',
         onPress,
         isBusy: serverCheck.isPending,
       },
@@ -57,7 +57,7 @@ function useProblem(file: RemoteFile): Problem | null {
     icon: 'alert-circle-outline',
     title,
     message,
-    action: { label: 'Try again', onPress: retry },
+    action: { label: 'Retry', onPress: retry },
   };
 }
 

@@ -197,7 +197,7 @@ describe('problems', () => {
     await openViewer('0.jpg');
     await screen.findByRole('heading', { name: 'Server offline' });
     server.isOnline = true;
-    await pressButton('Try again');
+    await pressButton('Retry');
     await waitFor(() => expect(listPageLayers('0.jpg')).toHaveLength(2));
   });
 });

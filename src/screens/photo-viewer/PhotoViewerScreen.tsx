@@ -11,6 +11,7 @@ import type { RootScreenProps } from '../../navigation/routes';
 import { usePhotoImage, usePhotoMetadata, usePhotoPrefetch } from '../../state/photos';
 import { useAdapters } from '../../state/services';
 import { mediaColors } from '../../ui/tokens';
+import { usePublishViewedPhoto } from '../shared/photos/viewedPhoto';
 import { CompanionBadges } from './CompanionBadges';
 import { Filmstrip } from './Filmstrip';
 import { InfoSheet } from './InfoSheet';
@@ -37,6 +38,7 @@ export function PhotoViewerScreen({
   const { files, windowKey, index, file, upcomingPhotos, selectIndex } = useViewerPosition(
     route.params,
   );
+  usePublishViewedPhoto(route.params.scrollsTimeline ? file : null);
   const [rawChoice, setRawChoice] = useState<{ file: RemoteFile; rawFile: RemoteFile } | null>(
     null,
   );

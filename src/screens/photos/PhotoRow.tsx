@@ -44,7 +44,9 @@ const PhotoTile = memo(function PhotoTile({
         hasRaw && 'RAW',
         hasLiveClip && 'Live Photo',
       ])}
-      onPress={() => navigation.navigate('PhotoViewer', { file, scope: 'timeline' })}
+      onPress={() =>
+        navigation.navigate('PhotoViewer', { file, scope: 'timeline', scrollsTimeline: true })
+      }
       style={tileStyle}
     >
       <PhotoThumbnail file={file} iconSize={24} isOnScreen={isOnScreen} />

@@ -1,10 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Text } from 'react-native';
+import { FlatList, Text } from 'react-native';
 import type { FakeFileList } from '../../../dev/fake-smb/fakeShare';
 import { crawlFakeShare } from '../../../test/support/crawlFakeShare';
 import { buildJpeg } from '../../../test/support/photos/photoFixtures';
 import { renderWithServices } from '../../../test/support/renderApp';
+import { useViewedPhotoStore } from '../shared/photos/viewedPhoto';
 import { PhotoTimeline } from './PhotoTimeline';
 
 const JUNE = Date.UTC(2024, 5, 15, 12);
@@ -111,6 +112,21 @@ it('drops a deleted photo although it is scrolled', async () => {
   test.share.remove('a.jpg');
   await act(() => test.crawl());
   expect(await screen.findByText('1 photo')).toBeOnTheScreen();
+});
+
+it.each([
+  ['scrolls to a viewed photo that is off screen', '200.jpg', 1],
+  ['stays in position for a viewed photo that is on screen', '1.jpg', 0],
+])('%s', async (_, path, expectedScrollCount) => {
+  const test = await renderTimeline(createDailyPhotos(400));
+  await screen.findByRole('button', { name: /^0\.jpg/ });
+  const scrollToOffset = jest.spyOn(FlatList.prototype, 'scrollToOffset').mockClear();
+  const findPhotoId = jest.spyOn(test.services.photos, 'findPhotoId');
+  await act(async () => {
+    useViewedPhotoStore.setState({ file: test.getRemoteFile(path) });
+    await findPhotoId.mock.results[0]?.value;
+  });
+  expect(scrollToOffset).toHaveBeenCalledTimes(expectedScrollCount);
 });
 
 it('names the month at the top on the scrubber', async () => {

@@ -14,13 +14,14 @@ import {
   type TimelineRow,
 } from '../../lib/photos/timelineLayout';
 import { useTimeline } from '../../state/photoTimeline';
-import { EmptyState } from '../../ui/EmptyState';
 import { useColors } from '../../ui/theme';
 import { useScreenInsets } from '../../ui/useScreenInsets';
+import { LoadError } from '../shared/items/LoadError';
 import { DateScrubber } from './DateScrubber';
 import { getMonthHeaderHeight, MonthHeader } from './MonthHeader';
 import { PhotoRow, TILE_GAP } from './PhotoRow';
 import { TimelineSkeleton } from './TimelineSkeleton';
+import { useScrollToViewedPhoto } from './useScrollToViewedPhoto';
 import { useTimelineScroll } from './useTimelineScroll';
 
 const MIN_COLUMN_COUNT = 4;
@@ -74,6 +75,8 @@ export function PhotoTimeline({
     rowHeight,
     onScrolledChange: setIsScrolled,
   });
+  const visibleHeight = height - insets.bottom;
+  useScrollToViewedPhoto({ rows, photoIds, visibleHeight, scroll });
   const { steppedPosition } = scroll;
   const renderRow = useCallback<ListRenderItem<TimelineRow>>(
     ({ item: row }) => {
@@ -88,17 +91,9 @@ export function PhotoTimeline({
   function renderEmptyList(): ReactElement {
     if (timeline) return emptyState;
     if (!isError) return <TimelineSkeleton columnCount={columnCount} rowHeight={rowHeight} />;
-    return (
-      <EmptyState
-        icon="alert-circle-outline"
-        tone="danger"
-        title="Photos could not be loaded"
-        action={{ label: 'Try again', onPress: refetch }}
-      />
-    );
+    return <LoadError onRetry={() => void refetch()} />;
   }
 
-  const visibleHeight = height - insets.bottom;
   const contentHeight = getContentHeight(rows);
   const hasScrubber = contentHeight > visibleHeight * MIN_SCRUBBER_SCREEN_COUNT;
   return (

@@ -14,7 +14,7 @@ interface TimelineScrollOptions {
   onScrolledChange(isScrolled: boolean): void;
 }
 
-interface TimelineScroll {
+export interface TimelineScroll {
   /** Measured from the first row, so it is negative while the header shows. */
   position: SharedValue<number>;
   /** The month at the top of the list, once it has scrolled. */
@@ -23,6 +23,8 @@ interface TimelineScroll {
   steppedPosition: number;
   /** Whether it has scrolled among the rows in the last moments. */
   isActive: boolean;
+  /** The current `position`, which is also known before the first scroll event. */
+  getPosition(): number;
   handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void;
   scrollToPosition(position: number): void;
 }
@@ -40,6 +42,7 @@ export function useTimelineScroll({
   const [isActive, setIsActive] = useState(false);
   const idleTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const topPhotoIndex = useRef(0);
+  const scrollOffset = useRef(0);
   useEffect(() => () => clearTimeout(idleTimer.current), []);
 
   function scrollToPosition(target: number): void {
@@ -59,6 +62,7 @@ export function useTimelineScroll({
     const newPosition = contentOffset.y - headerHeight;
     const topRow = findRow(rows, 'offset', newPosition + 1);
     position.set(newPosition);
+    scrollOffset.current = contentOffset.y;
     topPhotoIndex.current = topRow?.start ?? 0;
     setSteppedPosition(Math.floor(newPosition / rowHeight) * rowHeight);
     setMonthTime(topRow?.month.startTime);
@@ -68,5 +72,13 @@ export function useTimelineScroll({
     idleTimer.current = setTimeout(() => setIsActive(false), IDLE_DELAY_MS);
   }
 
-  return { position, steppedPosition, monthTime, isActive, handleScroll, scrollToPosition };
+  return {
+    position,
+    steppedPosition,
+    monthTime,
+    isActive,
+    getPosition: () => scrollOffset.current - headerHeight,
+    handleScroll,
+    scrollToPosition,
+  };
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { EmptyState } from '../../ui/EmptyState';
-import { Screen } from '../../ui/Screen';
+import { Screen, ScreenColumn } from '../../ui/Screen';
 
 interface RecoveryScreenProps {
   onRetry(): void;
@@ -9,13 +9,15 @@ interface RecoveryScreenProps {
 export function LaunchFailureScreen({ onRetry }: RecoveryScreenProps): ReactElement {
   return (
     <Screen>
-      <EmptyState
-        icon="alert-circle-outline"
-        tone="danger"
-        title="Your library could not be opened"
-        message="Nothing has been deleted. Check that this device has free space and that Homereel is up to date."
-        action={{ label: 'Try again', onPress: onRetry }}
-      />
+      <ScreenColumn>
+        <EmptyState
+          icon="alert-circle-outline"
+          tone="danger"
+          title="Your library could not be opened"
+          message="Nothing has been deleted. Check that this device has free space and that Homereel is up to date."
+          action={{ label: 'Retry', onPress: onRetry }}
+        />
+      </ScreenColumn>
     </Screen>
   );
 }
@@ -23,13 +25,15 @@ export function LaunchFailureScreen({ onRetry }: RecoveryScreenProps): ReactElem
 export function CrashScreen({ onRetry }: RecoveryScreenProps): ReactElement {
   return (
     <Screen>
-      <EmptyState
-        icon="alert-circle-outline"
-        tone="danger"
-        title="Something went wrong"
-        message="Your library, downloads and watch progress are safe."
-        action={{ label: 'Reopen Homereel', onPress: onRetry }}
-      />
+      <ScreenColumn>
+        <EmptyState
+          icon="alert-circle-outline"
+          tone="danger"
+          title="Something went wrong"
+          message="Your library, downloads and watch progress are safe."
+          action={{ label: 'Reopen Homereel', onPress: onRetry }}
+        />
+      </ScreenColumn>
     </Screen>
   );
 }

@@ -59,6 +59,11 @@ it('lists a whole group under "See all", also after a corrected typo', async () 
   expect(await screen.findByRole('button', { name: /S1 E4/ })).toBeOnTheScreen();
 });
 
+it('lists more than a preview when only one group matches', async () => {
+  await renderSearch('S01E0');
+  expect(await screen.findAllByRole('button', { name: /^Harbour Lights, S1 E/ })).toHaveLength(4);
+});
+
 it('says when nothing matches', async () => {
   await renderSearch('zebra');
   expect(await screen.findByText('No results for “zebra”')).toBeOnTheScreen();

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ServerAddress } from '../../lib/servers/address';
 import type { RootScreenProps } from '../../navigation/routes';
 import type { FoundServer } from '../../services/servers/serverScan';
@@ -19,10 +19,15 @@ import { FoundServerCard } from './FoundServerCard';
 import { ManualAddSheet } from './ManualAddSheet';
 import { ScanningMark } from './ScanningMark';
 
+/** In a lower window, or with large text, the mark and a second button would hide the servers. */
+const MIN_FULL_LAYOUT_HEIGHT = 640;
+
 export function ServersScreen({ navigation }: RootScreenProps<'Servers'>): ReactElement {
   const { device } = useAdapters();
   const colors = useColors();
   const { bottom } = useScreenInsets();
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_FULL_LAYOUT_HEIGHT;
   const { status, servers, restartScan } = useServerScan(useIsFocused());
   const savedServers = useServers().data ?? [];
   const [isOnboarding] = useState(() => !navigation.canGoBack());
@@ -48,12 +53,21 @@ export function ServersScreen({ navigation }: RootScreenProps<'Servers'>): React
     );
   }
 
+  const restoreButton = isOnboarding && (
+    <Button
+      label="Restore from a sync server"
+      variant="plain"
+      isCompact
+      onPress={() => navigation.navigate('Sync')}
+    />
+  );
+
   return (
     <Screen>
       {!isOnboarding && <ScreenHeader title="Add a server" onBack={navigation.goBack} />}
       <ScreenColumn>
         <View style={styles.introduction}>
-          <ScanningMark isScanning={status === 'scanning'} />
+          {!isCompact && <ScanningMark isScanning={status === 'scanning'} />}
           {isOnboarding && (
             <Text role="heading" variant="display" isCentered>
               Welcome to Homereel
@@ -97,6 +111,7 @@ export function ServersScreen({ navigation }: RootScreenProps<'Servers'>): React
             </Card>
           )}
         </View>
+        {isCompact && restoreButton}
       </ScreenColumn>
 
       <View style={[styles.footer, { paddingBottom: bottom - spacing.sm }]}>
@@ -106,14 +121,7 @@ export function ServersScreen({ navigation }: RootScreenProps<'Servers'>): React
           variant={servers.length === 0 ? 'primary' : 'secondary'}
           onPress={() => setIsSheetOpen(true)}
         />
-        {isOnboarding && (
-          <Button
-            label="Restore from a sync server"
-            variant="plain"
-            isCompact
-            onPress={() => navigation.navigate('Sync')}
-          />
-        )}
+        {!isCompact && restoreButton}
       </View>
       <ManualAddSheet
         isOpen={isSheetOpen}

@@ -54,7 +54,7 @@ export function ServerDetailScreen({
             <ListRow
               icon="refresh-outline"
               tone="accent"
-              title="Scan for changes"
+              title="Update library"
               isDisabled={crawl.isPending}
               onPress={() => crawl.mutate(libraryShares.map(({ id }) => id))}
             />

@@ -58,7 +58,7 @@ export function StatusCard({ status }: { status: SyncStatus }): ReactElement {
       </View>
       {errorCode && <Text color="secondaryText">{`${hint}${pendingText}`}</Text>}
       <Button
-        label={errorCode ? 'Try again' : 'Sync now'}
+        label={errorCode ? 'Retry' : 'Sync now'}
         icon="sync"
         variant="secondary"
         isCompact

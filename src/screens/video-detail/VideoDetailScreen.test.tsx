@@ -33,11 +33,11 @@ it.each([
   expect(screen.getByRole('button', { name: expected })).toBeOnTheScreen();
 });
 
-it('can play a started movie from the beginning', async () => {
+it('can play a started movie from the start', async () => {
   const test = await createCrawledLibrary([FILM]);
   await test.savePosition(FILM, 400);
   await renderDetail(test);
-  await pressButton('Play from the beginning');
+  await pressButton('Play from the start');
   await expectRoute('Player', { startsOver: true });
 });
 
@@ -68,6 +68,22 @@ it('plays the chosen part', async () => {
   await renderDetail(await createCrawledLibrary(parts), parts[0]);
   await pressButton('Part 2');
   await expectRoute('Player', { video: { part: 2 } });
+});
+
+it('opens another movie from the shelf and returns on Back', async () => {
+  await renderDetail(await createCrawledLibrary([FILM, 'Movies/Other (2020).mkv']));
+  await pressButton('Other, 2020');
+  await screen.findByText('Movies/Other (2020).mkv');
+  await pressButton('Back');
+  expect(await screen.findByText(FILM)).toBeOnTheScreen();
+});
+
+it('can be left while it loads', async () => {
+  const app = await renderApp(await createCrawledLibrary([FILM]));
+  jest.spyOn(app.services.library, 'getVideoDetail').mockReturnValue(new Promise(() => {}));
+  app.navigate('VideoDetail', { contentKey: 'pending' });
+  await pressButton('Back');
+  await expectRoute('Library');
 });
 
 it('says why the video cannot play while the server is offline', async () => {

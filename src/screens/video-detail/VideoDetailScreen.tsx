@@ -27,6 +27,7 @@ import { ItemActionsContext, ItemActionsProvider } from '../shared/items/ItemAct
 import { SectionHeading } from '../shared/items/Shelf';
 import { VideoRow } from '../shared/items/VideoRow';
 import { FileSection } from './FileSection';
+import { MoreVideosShelf } from './MoreVideosShelf';
 import { VersionPicker } from './VersionPicker';
 
 function formatSubtitle(item: LibraryVideo): string {
@@ -68,26 +69,29 @@ function VideoDetailContent({ versions, progress, parts }: VideoDetail): ReactEl
   const { showKey, showTitle } = video;
   const item = { video, progress };
   const footer = (
-    <View style={styles.footer}>
-      {versions.length > 1 && (
-        <VersionPicker
-          versions={versions}
-          selectedVersion={version}
-          onSelect={(selected) => setVersionKey(getVersionKey(selected))}
-        />
-      )}
-      {showKey !== null && showTitle !== null && (
-        <Section title="Show">
-          <ListRow
-            icon="tv-outline"
-            title={showTitle}
-            isLink
-            onPress={() => navigation.navigate('ShowDetail', { showKey }, { pop: true })}
+    <>
+      <View style={styles.footer}>
+        {versions.length > 1 && (
+          <VersionPicker
+            versions={versions}
+            selectedVersion={version}
+            onSelect={(selected) => setVersionKey(getVersionKey(selected))}
           />
-        </Section>
-      )}
-      <FileSection file={video.file} />
-    </View>
+        )}
+        {showKey !== null && showTitle !== null && (
+          <Section title="Show">
+            <ListRow
+              icon="tv-outline"
+              title={showTitle}
+              isLink
+              onPress={() => navigation.navigate('ShowDetail', { showKey }, { pop: true })}
+            />
+          </Section>
+        )}
+        <FileSection file={video.file} />
+      </View>
+      <MoreVideosShelf video={video} />
+    </>
   );
   return (
     <DetailList

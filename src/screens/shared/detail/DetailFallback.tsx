@@ -8,22 +8,27 @@ import { Skeleton } from '../../../ui/Skeleton';
 import { GUTTER, radii, spacing } from '../../../ui/tokens';
 import { LoadError } from '../items/LoadError';
 import { DetailColumn, TITLE_OVERLAP, useHeroHeight } from './DetailList';
+import { DetailTopBar } from './DetailTopBar';
+import { MAX_CONTROLS_WIDTH } from './PlayControls';
 
 function DetailSkeleton(): ReactElement {
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label="Loading"
-      style={{ paddingTop: useHeroHeight() - TITLE_OVERLAP }}
-    >
-      <DetailColumn>
-        <View style={styles.lines}>
-          <Skeleton width="62%" height={28} />
-          <Skeleton width="36%" height={16} />
-          <Skeleton width="100%" height={50} radius={radii.pill} style={styles.button} />
-        </View>
-      </DetailColumn>
+    <View>
+      <View
+        accessible
+        role="progressbar"
+        aria-label="Loading"
+        style={{ paddingTop: useHeroHeight() - TITLE_OVERLAP }}
+      >
+        <DetailColumn>
+          <View style={styles.lines}>
+            <Skeleton width="62%" height={28} />
+            <Skeleton width="36%" height={16} />
+            <Skeleton width="100%" height={50} radius={radii.pill} style={styles.button} />
+          </View>
+        </DetailColumn>
+      </View>
+      <DetailTopBar />
     </View>
   );
 }
@@ -50,6 +55,6 @@ export function DetailFallback({ query }: { query: UseQueryResult }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  lines: { paddingHorizontal: GUTTER, gap: spacing.sm },
+  lines: { maxWidth: MAX_CONTROLS_WIDTH, paddingHorizontal: GUTTER, gap: spacing.sm },
   button: { marginTop: spacing.md },
 });

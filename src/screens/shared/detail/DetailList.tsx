@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
@@ -6,15 +5,13 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import type { LibraryVideo } from '../../../lib/library/types';
 import type { ArtworkSubject } from '../../../services/artwork/artworkService';
-import { IconButton } from '../../../ui/IconButton';
 import { Text } from '../../../ui/Text';
 import { createStylesHook, useColors } from '../../../ui/theme';
 import { GUTTER, spacing, TOUCH_TARGET_SIZE } from '../../../ui/tokens';
 import { useScreenInsets } from '../../../ui/useScreenInsets';
 import { Still } from '../artwork/Still';
+import { DetailTopBar, TOP_BAR_HEIGHT } from './DetailTopBar';
 
-const MAX_CONTENT_WIDTH = 680;
-const TOP_BAR_HEIGHT = TOUCH_TARGET_SIZE + spacing.md;
 /** The title starts this far above the bottom of the hero, where the fade is nearly opaque. */
 export const TITLE_OVERLAP = 48;
 
@@ -34,8 +31,14 @@ function Hero({ subject }: { subject: ArtworkSubject }): ReactElement {
     <View style={styles.hero}>
       <Still subject={subject} width={width} height={height} radius={0} />
       <LinearGradient
-        colors={[`${background}CC`, `${background}80`, `${background}00`]}
-        style={[styles.topFade, { height: top * 1.8 }]}
+        colors={[
+          `${background}B3`,
+          `${background}80`,
+          `${background}40`,
+          `${background}14`,
+          `${background}00`,
+        ]}
+        style={[styles.topFade, { height: top * 2.6 }]}
       />
       <LinearGradient
         colors={[
@@ -52,14 +55,10 @@ function Hero({ subject }: { subject: ArtworkSubject }): ReactElement {
   );
 }
 
-/** Centres its content on a wide screen and keeps it out of the side insets. */
+/** Keeps its content out of the side insets. */
 export function DetailColumn({ children }: { children: ReactNode }): ReactElement {
   const { left, right } = useScreenInsets();
-  return (
-    <View style={{ paddingLeft: left, paddingRight: right }}>
-      <View style={useStyles().column}>{children}</View>
-    </View>
-  );
+  return <View style={{ paddingLeft: left, paddingRight: right }}>{children}</View>;
 }
 
 interface DetailListProps {
@@ -86,10 +85,9 @@ export function DetailList({
   onMoreActions,
 }: DetailListProps): ReactElement {
   const styles = useStyles();
-  const navigation = useNavigation();
-  const { top, bottom, left, right } = useScreenInsets();
+  const { top, bottom } = useScreenInsets();
   const scrollOffset = useSharedValue(0);
-  const fadeEndOffset = useHeroHeight() - TITLE_OVERLAP - top - TOP_BAR_HEIGHT / 2;
+  const fadeEndOffset = useHeroHeight() - TITLE_OVERLAP - top - TOP_BAR_HEIGHT;
   const barStyle = useAnimatedStyle(() => ({
     opacity: interpolate(scrollOffset.get(), [fadeEndOffset / 2, fadeEndOffset], [0, 1], 'clamp'),
   }));
@@ -122,30 +120,16 @@ export function DetailList({
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: bottom }}
       />
-      <View
-        style={[
-          styles.topBar,
-          {
-            height: top + TOP_BAR_HEIGHT,
-            paddingTop: top,
-            paddingLeft: left + spacing.md,
-            paddingRight: right + spacing.md,
-          },
-        ]}
-      >
-        <Animated.View aria-hidden style={[styles.barBackground, { paddingTop: top }, barStyle]}>
-          <Text variant="heading" isCentered numberOfLines={1} maxFontSizeMultiplier={1.5}>
-            {title}
-          </Text>
-        </Animated.View>
-        <IconButton icon="chevron-back" label="Back" variant="media" onPress={navigation.goBack} />
-        <IconButton
-          icon="ellipsis-horizontal"
-          label="More actions"
-          variant="media"
-          onPress={onMoreActions}
-        />
-      </View>
+      <DetailTopBar
+        onMoreActions={onMoreActions}
+        background={
+          <Animated.View aria-hidden style={[styles.barBackground, { paddingTop: top }, barStyle]}>
+            <Text variant="heading" isCentered numberOfLines={1} maxFontSizeMultiplier={1.5}>
+              {title}
+            </Text>
+          </Animated.View>
+        }
+      />
     </View>
   );
 }
@@ -156,18 +140,7 @@ const useStyles = createStylesHook((colors) => ({
   topFade: { position: 'absolute', left: 0, right: 0, top: 0 },
   // One point of overlap hides the seam that rounding leaves below the picture.
   bottomFade: { position: 'absolute', left: 0, right: 0, bottom: -1 },
-  column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   titles: { paddingHorizontal: GUTTER, paddingBottom: spacing.lg, gap: 2 },
-  topBar: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    top: 0,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    pointerEvents: 'box-none',
-  },
   barBackground: {
     ...StyleSheet.absoluteFill,
     paddingHorizontal: TOUCH_TARGET_SIZE + spacing.xl,

@@ -16,6 +16,7 @@ import { Touchable } from '../../../ui/Touchable';
 import { ServerNotice } from '../servers/ServerNotice';
 
 const CONTROL_HEIGHT = 50;
+export const MAX_CONTROLS_WIDTH = 460;
 /** Darkens the part of the pill that is still to watch. */
 const REMAINDER_COLOR = 'rgba(120,60,0,0.24)';
 
@@ -59,7 +60,7 @@ export function PlayControls({ item, name, children }: PlayControlsProps): React
           {resumePoint && (
             <IconButton
               icon="refresh"
-              label="Play from the beginning"
+              label="Play from the start"
               variant="filled"
               size={CONTROL_HEIGHT}
               style={styles.mirrored}
@@ -75,7 +76,7 @@ export function PlayControls({ item, name, children }: PlayControlsProps): React
 }
 
 const useStyles = createStylesHook((colors) => ({
-  root: { paddingHorizontal: GUTTER, gap: spacing.md },
+  root: { maxWidth: MAX_CONTROLS_WIDTH, paddingHorizontal: GUTTER, gap: spacing.md },
   controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 10 },
   circles: { flexDirection: 'row', gap: 10 },
   pill: {

@@ -1,4 +1,10 @@
-import { useNavigation, useRoute, type NavigationProp } from '@react-navigation/native';
+import {
+  CommonActions,
+  StackActions,
+  useNavigation,
+  useRoute,
+  type NavigationProp,
+} from '@react-navigation/native';
 import { createContext, useMemo, type ReactElement, type ReactNode } from 'react';
 import { getItemLabels, getPartialProgress, isWatched } from '../../../lib/library/itemLabels';
 import type { LibraryItem, LibraryShow, LibraryVideo } from '../../../lib/library/types';
@@ -10,7 +16,7 @@ import type { OverlayProps } from '../../../ui/Overlay';
 import { useDownloadActions } from '../download/useDownloadActions';
 import { useSheetSubject } from './useSheetSubject';
 
-type Navigation = Pick<NavigationProp<RootStackParams>, 'navigate'>;
+type Navigation = Pick<NavigationProp<RootStackParams>, 'dispatch'>;
 
 interface ItemActions {
   openActions(item: LibraryItem): void;
@@ -21,8 +27,16 @@ interface ItemActions {
 export const ItemActionsContext = createContext<ItemActions>({ openActions: () => undefined });
 
 export function openItemDetail(navigation: Navigation, item: LibraryItem): void {
-  if ('video' in item) navigation.navigate('VideoDetail', { contentKey: item.video.contentKey });
-  else navigation.navigate('ShowDetail', { showKey: item.showKey });
+  const [name, params] =
+    'video' in item
+      ? ['VideoDetail', { contentKey: item.video.contentKey }]
+      : ['ShowDetail', { showKey: item.showKey }];
+  // On a screen of the same name, `navigate` would replace its parameters and leave no way back.
+  navigation.dispatch(({ routes, index }) =>
+    routes[index]?.name === name
+      ? StackActions.push(name, params)
+      : CommonActions.navigate(name, params),
+  );
 }
 
 export function createWatchedAction(

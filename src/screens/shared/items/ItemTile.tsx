@@ -75,6 +75,10 @@ export const ItemTile = memo(function ItemTile({
   );
 });
 
+export function renderItemTile(item: LibraryItem, width: number): ReactElement {
+  return <ItemTile item={item} width={width} />;
+}
+
 /** A card of Continue Watching or Next Up, which plays on a press. */
 export const PlayCard = memo(function PlayCard({
   item,

@@ -9,7 +9,7 @@ export function LoadError({ onRetry }: { onRetry(): void }): ReactElement {
       tone="danger"
       title="The library could not be read"
       message="Check that this device has free storage, then try again."
-      action={{ label: 'Try again', onPress: onRetry }}
+      action={{ label: 'Retry', onPress: onRetry }}
     />
   );
 }

@@ -19,6 +19,24 @@ function splitIntoRows<Item>(items: Item[], columnCount: number): Item[][] {
   );
 }
 
+interface TileRowsProps<Item> {
+  items: Item[];
+  shape: TileShape;
+  renderTile(item: Item, width: number): ReactElement;
+}
+
+/** A grid of a few items, which is not virtualised. */
+export function TileRows<Item>({ items, shape, renderTile }: TileRowsProps<Item>): ReactElement[] {
+  const { columnCount, gridTileWidth } = useTileLayout(shape);
+  return splitIntoRows(items, columnCount).map((row, rowIndex) => (
+    <View key={rowIndex} style={styles.row}>
+      {row.map((item, columnIndex) => (
+        <Fragment key={columnIndex}>{renderTile(item, gridTileWidth)}</Fragment>
+      ))}
+    </View>
+  ));
+}
+
 function GridSkeleton({ shape }: { shape: TileShape }): ReactElement {
   const { columnCount, gridTileWidth, heightRatio } = useTileLayout(shape);
   return (
@@ -59,7 +77,7 @@ export function TileGrid<Item>({
   emptyState,
   refreshControl,
 }: TileGridProps<Item>): ReactElement {
-  const { columnCount, gridTileWidth } = useTileLayout(shape);
+  const { columnCount } = useTileLayout(shape);
   const { bottom } = useScreenInsets();
   const listRef = useRef<FlashListRef<Item[]>>(null);
   useScrollToTop(listRef);
@@ -77,13 +95,7 @@ export function TileGrid<Item>({
       testID="tile-grid"
       data={rows}
       getItemType={() => shape}
-      renderItem={({ item: row }) => (
-        <View style={styles.row}>
-          {row.map((item, columnIndex) => (
-            <Fragment key={columnIndex}>{renderTile(item, gridTileWidth)}</Fragment>
-          ))}
-        </View>
-      )}
+      renderItem={({ item: row }) => <TileRows items={row} shape={shape} renderTile={renderTile} />}
       ListHeaderComponent={header}
       ListEmptyComponent={items ? emptyState : loadingState}
       onEndReached={list.loadNextPage}

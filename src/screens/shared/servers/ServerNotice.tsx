@@ -14,7 +14,7 @@ export function ServerNotice({ server }: { server: Server }): ReactElement | nul
       <Notice
         icon="key-outline"
         tone="danger"
-        title={`Sign in to ${server.displayName} again`}
+        title={`${server.displayName} needs your password`}
         message="The saved login no longer works."
         action={{
           label: 'Sign in',

@@ -1,31 +1,37 @@
-import { eq } from 'drizzle-orm';
 import { selectDownload } from '../../../src/db/queries/downloads';
-import { matchFileEntry } from '../../../src/db/queries/remoteFiles';
+import { matchFileEntry, selectRemoteFile } from '../../../src/db/queries/remoteFiles';
 import { selectVideos } from '../../../src/db/queries/videos';
-import { mediaItems } from '../../../src/db/schema/mediaItems';
 import { SmbError } from '../../../src/lib/errors/smbError';
+import { getFileKind } from '../../../src/lib/media/fileKind';
 import type { SharePath, Video } from '../../../src/lib/media/types';
 import type { Services } from '../../../src/services/createServices';
 import type { DownloadService } from '../../../src/services/downloads/downloadService';
 import { printJson, requireDataDirectory, runWithShare, type Command } from '../command';
+import { findEntry } from '../findEntry';
 
 /** The app waits for a server indefinitely; a command has to end. */
 const OUTAGE_TIMEOUT_MS = 20_000;
 
-async function findVideo({ database }: Services, { shareId, path }: SharePath): Promise<Video> {
-  const [video] = await selectVideos(database, matchFileEntry({ shareId, path }));
-  if (!video)
-    throw new SmbError('notFound', `path "${path}" is not an indexed video: run crawl-share first`);
+/** A video that is not indexed, such as a trailer, is described as Browse does it. */
+async function findVideo(services: Services, target: SharePath): Promise<Video> {
+  const [indexedVideo] = await selectVideos(services.database, matchFileEntry(target));
+  if (indexedVideo) return indexedVideo;
+  const { isDir, ...file } = await findEntry(services, target);
+  if (isDir || getFileKind(file.path) !== 'video')
+    throw new SmbError('invalidArgument', `path "${file.path}" is not a video`);
+  return services.crawl.describeVideo(file);
+}
 
+/** A video has one download, whose bytes must not be reported as those of another version. */
+async function assertNoOtherDownload({ database }: Services, video: Video): Promise<void> {
   const source = (await selectDownload(database, video.contentKey))?.source;
-  const versions = await selectVideos(database, eq(mediaItems.contentKey, video.contentKey));
-  if (source && source.path !== path && versions.some(({ file }) => file?.path === source.path)) {
-    throw new SmbError(
-      'invalidArgument',
-      `another version of this video has a download: "${source.path}"`,
-    );
-  }
-  return video;
+  if (!source || (source.shareId === video.file?.shareId && source.path === video.file.path))
+    return;
+  if (!(await selectRemoteFile(database, source))) return;
+  throw new SmbError(
+    'invalidArgument',
+    `another version of this video has a download: "${source.path}"`,
+  );
 }
 
 /** Resolves to the number of bytes that were already on the device and did not have to be read again. */
@@ -72,6 +78,7 @@ export const runCommand: Command = (commandArguments) => {
   return runWithShare(commandArguments, async (services, target) => {
     const { adapters, downloads } = services;
     const video = await findVideo(services, target);
+    await assertNoOtherDownload(services, video);
     await downloads.enqueueVideos([video]);
     const download = downloads
       .getSnapshot()

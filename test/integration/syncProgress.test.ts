@@ -29,6 +29,40 @@ it('shows a position saved on one device in Continue Watching of the other', asy
   ]);
 });
 
+it('synchronises other positions beside one whose duration the server would reject', async () => {
+  const { phone, tablet, key } = await createTwoApps();
+  await mergeBackupEntries(phone.services.database, [
+    { contentKey: 'broken', positionSec: 1, durationSec: 2 ** 32, finished: false, updatedAt: 1 },
+  ]);
+  await savePosition(phone, key, 100);
+  await phone.services.sync.synchronize();
+  await waitForPosition(tablet, key, 100);
+  expect(await getPosition(tablet, 'broken')).toBeUndefined();
+});
+
+it('synchronises the position of a home video, also after each device has seen it move', async () => {
+  const server = await startSyncServer();
+  const files = { 'Party.mp4': { size: 100, modifiedAt: 1000 } };
+  const phone = await createPairedApp(server, 'Phone', { files });
+  const tablet = await createPairedApp(server, 'Tablet', { files });
+  async function moveVideo(app) {
+    app.share.move('Party.mp4', 'Family/Party.mp4');
+    await app.services.crawl.crawlShare(app.shareId);
+    return (await app.services.crawl.describeVideo(app.getRemoteFile('Family/Party.mp4')))
+      .contentKey;
+  }
+  const { contentKey } = await phone.services.crawl.describeVideo(phone.getRemoteFile('Party.mp4'));
+  await savePosition(phone, contentKey, 100);
+  await waitForPosition(tablet, contentKey, 100);
+
+  const newKey = await moveVideo(tablet);
+  await savePosition(phone, contentKey, 200);
+  await moveVideo(phone);
+
+  await waitForPosition(tablet, newKey, 200);
+  expect(await getPosition(phone, newKey)).toBe(200);
+});
+
 it('synchronises "mark unwatched"', async () => {
   const { phone, tablet, key } = await createTwoApps();
   const getState = () => selectPlaybackState(phone.services.database, key);

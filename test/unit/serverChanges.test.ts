@@ -5,8 +5,8 @@ import { parseBackup } from '../../src/lib/sync/backupFile';
 import { applyBackup, collectBackup } from '../../src/services/sync/backupContent';
 import { createDownloadTest } from '../support/createDownloadTest';
 import { createTestServices } from '../support/createTestServices';
-import { MEGABYTE } from '../support/downloads';
 import { readIndex } from '../support/libraryIndex';
+import { MEBIBYTE } from '../support/units';
 import { waitUntil } from '../support/waitUntil';
 
 const LOGIN_REQUEST = { host: 'nas.local', port: 445, credentials: TEST_LOGIN };
@@ -102,7 +102,7 @@ describe('removing a server', () => {
     const test = await createDownloadTest(['A.mkv']);
     const { crawl, downloads, servers } = test.services;
     const getDownload = () => downloads.getSnapshot().downloads[0];
-    const release = test.downloader.holdAt(2 * MEGABYTE);
+    const release = test.downloader.holdAt(2 * MEBIBYTE);
     await test.services.start();
     await downloads.enqueueVideos([await crawl.describeVideo(test.getRemoteFile('A.mkv'))]);
     await waitUntil(() => downloads.getSnapshot().progress?.bytesDone);
@@ -114,7 +114,7 @@ describe('removing a server', () => {
     await addServer(test, ['Media']);
 
     await waitUntil(() => getDownload().status === 'done');
-    expect(test.downloader.transfers.at(-1).offset).toBe(2 * MEGABYTE);
+    expect(test.downloader.transfers.at(-1).offset).toBe(2 * MEBIBYTE);
   });
 
   it('deletes its corrections', async () => {

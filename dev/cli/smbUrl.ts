@@ -1,5 +1,6 @@
 import { SmbError } from '../../src/lib/errors/smbError';
 import { parseServerAddress } from '../../src/lib/servers/address';
+import { splitAccountName } from '../../src/lib/servers/loginForm';
 import type { SmbCredentials } from '../../src/platform/smb';
 import type { LoginRequest } from '../../src/services/servers/login';
 
@@ -12,9 +13,7 @@ export interface SmbTarget extends LoginRequest {
 
 function createCredentials(account: string | null, password: string): SmbCredentials {
   if (account === null) return { isGuest: true };
-  const separatorIndex = account.indexOf('\\');
-  const domain = separatorIndex === -1 ? null : account.slice(0, separatorIndex);
-  return { isGuest: false, username: account.slice(separatorIndex + 1), password, domain };
+  return { isGuest: false, password, ...splitAccountName(account) };
 }
 
 function decodeSegment(segment: string): string {

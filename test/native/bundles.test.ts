@@ -1,11 +1,11 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { TEST_LOGIN } from '../../dev/testLogin';
-import { BUILD_TIMEOUT_MS, REPOSITORY_DIRECTORY, runProgram } from './support';
+import { BUILD_TIMEOUT_MS, REPOSITORY_DIRECTORY, runBuildTool } from './support';
 
 const EXPORT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'dist');
 
-beforeAll(() => void runProgram('npm', ['run', 'export']), BUILD_TIMEOUT_MS);
+beforeAll(() => void runBuildTool('npm', ['run', 'export']), BUILD_TIMEOUT_MS);
 
 describe.each(['ios', 'android'])('the %s production bundle', (platform) => {
   function readBundleFile(extension) {

@@ -9,7 +9,7 @@ import { createDownloader } from '../../modules/smb/src/createDownloader';
 import { createSmbClient } from '../../modules/smb/src/createSmbClient';
 import { addCleanup, createTemporaryDirectory } from '../support/cleanup';
 import { startSamba } from '../support/samba';
-import { BUILD_TIMEOUT_MS, REPOSITORY_DIRECTORY, runProgram } from './support';
+import { BUILD_TIMEOUT_MS, REPOSITORY_DIRECTORY, runBuildTool } from './support';
 
 const BUILD_DIRECTORY = path.join(REPOSITORY_DIRECTORY, '.cache/jni');
 const JAR_PATH = path.join(BUILD_DIRECTORY, 'relay.jar');
@@ -20,9 +20,9 @@ let samba;
 
 beforeAll(async () => {
   const jobCount = process.env.CMAKE_BUILD_PARALLEL_LEVEL ?? String(availableParallelism());
-  runProgram('cmake', ['-S', 'test/native/jvm', '-B', BUILD_DIRECTORY]);
-  runProgram('cmake', ['--build', BUILD_DIRECTORY, '--parallel', jobCount]);
-  runProgram('kotlinc', [
+  runBuildTool('cmake', ['-S', 'test/native/jvm', '-B', BUILD_DIRECTORY]);
+  runBuildTool('cmake', ['--build', BUILD_DIRECTORY, '--parallel', jobCount]);
+  runBuildTool('kotlinc', [
     'modules/smb/android/src/main/java/expo/modules/smb/SmbCore.kt',
     'test/native/jvm/CoreRelay.kt',
     ...['-include-runtime', '-d', JAR_PATH],

@@ -4,7 +4,12 @@ import path from 'node:path';
 import plist from '@expo/plist';
 import appInfo from '../../src/lib/appInfo.json';
 import { createTemporaryDirectory } from '../support/cleanup';
-import { BUILD_TIMEOUT_MS, listLinkedPackages, REPOSITORY_DIRECTORY, runProgram } from './support';
+import {
+  BUILD_TIMEOUT_MS,
+  listLinkedPackages,
+  REPOSITORY_DIRECTORY,
+  runBuildTool,
+} from './support';
 
 const MAPS_API_KEY = 'maps-key';
 
@@ -23,7 +28,7 @@ beforeAll(() => {
     cpSync(path.join(REPOSITORY_DIRECTORY, name), getProjectPath(name), { recursive: true });
   }
   symlinkSync(path.join(REPOSITORY_DIRECTORY, 'node_modules'), getProjectPath('node_modules'));
-  runProgram('npx', ['expo', 'prebuild', '--no-install'], {
+  runBuildTool('npx', ['expo', 'prebuild', '--no-install'], {
     cwd: projectDirectory,
     env: { EXPO_PUBLIC_GOOGLE_MAPS_API_KEY: MAPS_API_KEY, HOMEREEL_APP_ID: 'org.example.homereel' },
   });

@@ -15,7 +15,7 @@ const BUILD_ENVIRONMENT = {
 };
 
 /** Returns the standard output. The tools run without Jest's variables, as in a real build. */
-export function runProgram(
+export function runBuildTool(
   program: string,
   args: string[],
   { cwd = REPOSITORY_DIRECTORY, env = {} }: { cwd?: string; env?: Record<string, string> } = {},
@@ -32,7 +32,7 @@ export function runProgram(
 
 function runAutolinking(command: string, platform: string) {
   const args = ['expo-modules-autolinking', command, '--platform', platform, '--json'];
-  return JSON.parse(runProgram('npx', args));
+  return JSON.parse(runBuildTool('npx', args));
 }
 
 /** The directory of each package with native code in a build, by package name. */

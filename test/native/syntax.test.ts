@@ -3,13 +3,13 @@ import swift from '@ast-grep/lang-swift';
 import { parse, registerDynamicLanguage } from '@ast-grep/napi';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { REPOSITORY_DIRECTORY, runProgram } from './support';
+import { REPOSITORY_DIRECTORY, runBuildTool } from './support';
 
 registerDynamicLanguage({ swift, kotlin });
 
 function listModuleFiles(extension) {
   const args = ['ls-files', '--cached', '--others', '--exclude-standard', `modules/*.${extension}`];
-  return runProgram('git', args).trim().split('\n');
+  return runBuildTool('git', args).trim().split('\n');
 }
 
 /** The parser recovers from an error with an ERROR node, or by inserting an empty token. */
@@ -36,5 +36,5 @@ describe.each([
 });
 
 it.each(listModuleFiles('podspec'))('parses %s', (file) => {
-  expect(runProgram('ruby', ['-c', file])).toContain('Syntax OK');
+  expect(runBuildTool('ruby', ['-c', file])).toContain('Syntax OK');
 });

@@ -4,9 +4,15 @@ import math
 import threading
 from collections.abc import Iterator
 from contextlib import contextmanager
+from typing import NamedTuple
 
 from homereel_server.clock import SECOND_MS, Clock
 from homereel_server.errors import DomainError
+
+
+class Attempt(NamedTuple):
+    timestamp_ms: int
+    key: str
 
 
 class RateLimiter:
@@ -17,30 +23,32 @@ class RateLimiter:
         self._window_ms = window_ms
         self._per_key_limit = per_key_limit
         self._total_limit = total_limit
-        self._attempts: list[tuple[int, str]] = []
+        self._attempts: list[Attempt] = []
         self._lock = threading.Lock()
 
-    def record_attempt(self, key: str) -> tuple[int, str]:
+    def record_attempt(self, key: str) -> Attempt:
         """Records an attempt, or raises `rateLimited` without recording it."""
         with self._lock:
             now = self._clock()
-            self._attempts = [item for item in self._attempts if item[0] > now - self._window_ms]
-            key_attempts = [item for item in self._attempts if item[1] == key]
+            window_start = now - self._window_ms
+            self._attempts = [item for item in self._attempts if item.timestamp_ms > window_start]
+            key_attempts = [item for item in self._attempts if item.key == key]
             for attempts, limit in (
                 (key_attempts, self._per_key_limit),
                 (self._attempts, self._total_limit),
             ):
                 if len(attempts) >= limit:
                     retry_after_sec = math.ceil(
-                        (attempts[0][0] + self._window_ms - now) / SECOND_MS
+                        (attempts[0].timestamp_ms - window_start) / SECOND_MS
                     )
                     raise DomainError(
                         "rateLimited",
                         f"Limit of {limit} attempts reached; retry after {retry_after_sec} s",
                         {"Retry-After": str(retry_after_sec)},
                     )
-            self._attempts.append((now, key))
-            return now, key
+            attempt = Attempt(now, key)
+            self._attempts.append(attempt)
+            return attempt
 
     @contextmanager
     def limit_failures(self, key: str) -> Iterator[None]:

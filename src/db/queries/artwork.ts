@@ -65,7 +65,7 @@ export function selectShowArtwork(
 }
 
 /** Specials come last. */
-export function selectFirstEpisode(
+export function selectFirstEpisodeArtwork(
   database: Queryable,
   showId: number,
 ): Promise<ArtworkItem | undefined> {
@@ -94,18 +94,6 @@ export async function updateVideoInfo(
     .update(mediaItems)
     .set({ width, height, ...(durationSec > 0 && { durationSec }) })
     .where(eq(mediaItems.id, mediaItemId));
-}
-
-export function selectArtworkDownload(
-  database: Queryable,
-  contentKey: string,
-): Promise<Pick<typeof downloads.$inferSelect, 'id' | 'state' | 'localPath'> | undefined> {
-  const { id, state, localPath } = downloads;
-  return database
-    .select({ id, state, localPath })
-    .from(downloads)
-    .where(eq(downloads.contentKey, contentKey))
-    .get();
 }
 
 export function selectPinnedArtwork(

@@ -10,7 +10,7 @@ it('rejects a report from the origin of a short seek', () => {
   expect(filterProgress({ ...SEEK, originSec: 102 }, 102.2)).not.toBeNull();
 });
 
-it('believes an engine that keeps reporting another position', () => {
+it('accepts a distant position that the engine keeps reporting', () => {
   let pendingSeek = SEEK;
   for (let reportIndex = 0; reportIndex < 10; reportIndex += 1)
     pendingSeek = filterProgress(pendingSeek, 11);

@@ -13,7 +13,7 @@ export interface PendingSeek {
 
 /**
  * Reports from before a seek can arrive after it. Returns the seek that is still pending, or null
- * when `positionSec` is to be believed.
+ * when `positionSec` is accepted.
  */
 export function filterProgress(
   pendingSeek: PendingSeek | null,

@@ -20,7 +20,7 @@ type Recovery =
   | { action: 'decodeInSoftware' }
   | { action: 'fail'; errorCode: PlaybackErrorCode };
 
-/** Each remedy is tried once, so that a failure ends in an error and never in a retry loop. */
+/** Each recovery action is tried once, so that a failure ends in an error and never in a retry loop. */
 export function chooseRecovery(context: FailureContext): Recovery {
   const { failure, streamErrorCode, isConnectionSuspect } = context;
   if ((isConnectionSuspect || streamErrorCode !== null) && !context.hasReconnected) {

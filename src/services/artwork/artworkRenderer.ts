@@ -1,4 +1,5 @@
-import { selectArtworkDownload, updateVideoInfo, type ArtworkItem } from '../../db/queries/artwork';
+import { updateVideoInfo, type ArtworkItem } from '../../db/queries/artwork';
+import { selectDownload } from '../../db/queries/downloads';
 import { selectRemoteFile } from '../../db/queries/remoteFiles';
 import type { SharePath } from '../../lib/media/types';
 import type { LocalPath } from '../../platform/storage';
@@ -56,7 +57,7 @@ async function findDownloadedFile(
   { adapters, database }: ArtworkContext,
   contentKey: string,
 ): Promise<LocalPath | null> {
-  const download = await selectArtworkDownload(database, contentKey);
+  const download = await selectDownload(database, contentKey);
   if (download?.state !== 'done') return null;
   const file: LocalPath = { area: 'documents', path: download.localPath };
   return (await adapters.files.getFileSize(file)) === null ? null : file;

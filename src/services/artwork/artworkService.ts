@@ -1,4 +1,4 @@
-import { selectArtworkDownload } from '../../db/queries/artwork';
+import { selectDownload } from '../../db/queries/downloads';
 import type { Video } from '../../lib/media/types';
 import type { RequestUrgency } from '../thumbnails/thumbnailService';
 import { findPin, removePins, savePin, type PinSlot } from './artworkPins';
@@ -94,7 +94,7 @@ export function createArtworkService(context: ArtworkContext): ArtworkService {
     },
 
     async pinArtwork(video, signal) {
-      const download = await selectArtworkDownload(database, video.contentKey);
+      const download = await selectDownload(database, video.contentKey);
       if (!download) return;
       for (const showKey of new Set([null, video.showKey])) {
         for (const shape of SHAPES)

@@ -1,7 +1,7 @@
 import type { Queryable } from '../../db/database';
 import {
   selectArtworkItem,
-  selectFirstEpisode,
+  selectFirstEpisodeArtwork,
   selectShowArtwork,
   type ArtworkItem,
 } from '../../db/queries/artwork';
@@ -30,7 +30,7 @@ async function findShowSources(
 ): Promise<ArtworkSources> {
   const show = await selectShowArtwork(database, showKey);
   if (!show) return { sidecars: [], frameItem: null };
-  const frameItem = (await selectFirstEpisode(database, show.id)) ?? null;
+  const frameItem = (await selectFirstEpisodeArtwork(database, show.id)) ?? null;
   const pathField = shape === 'poster' ? 'artworkPath' : 'backdropPath';
   return {
     sidecars: [

@@ -92,7 +92,7 @@ it('reads nothing again for a file that is already complete', async () => {
   expect(readFileSync(localPath, 'utf8')).toBe('film');
 });
 
-it('fails with notFound for a path that is not indexed', async () => {
+it('fails with notFound for a path that does not exist', async () => {
   const { downloadFile } = await crawlFilm();
   expect(await downloadFile('Other.mkv')).toEqual({ exitCode: 1, error: 'notFound' });
 });

@@ -45,8 +45,12 @@ async function downloadFilm() {
   return { samba, test, video };
 }
 
+async function getLibraryVideo({ services }, contentKey: string) {
+  return (await services.library.getVideoDetail(contentKey))?.versions[0].video ?? null;
+}
+
 async function expectPlayableFilm(test, contentKey: string) {
-  expect(await waitUntil(() => test.services.library.getVideo(contentKey))).toMatchObject({
+  expect(await waitUntil(() => getLibraryVideo(test, contentKey))).toMatchObject({
     title: 'Film',
   });
   expect(fs.readFileSync(await getLocalVideoPath(test, contentKey), 'utf8')).toBe('film');
@@ -57,9 +61,7 @@ describe('a complete download', () => {
     const { samba, test, video } = await downloadFilm();
     fs.rmSync(samba.getPath('Film (2019)'), { recursive: true });
     await test.services.crawl.crawlShare(test.shareId);
-    await waitUntil(
-      async () => (await test.services.library.getVideo(video.contentKey))?.file === null,
-    );
+    await waitUntil(async () => (await getLibraryVideo(test, video.contentKey))?.file === null);
     await expectPlayableFilm(test, video.contentKey);
   });
 
@@ -69,7 +71,7 @@ describe('a complete download', () => {
     await (await test.relaunch()).start();
     await expectPlayableFilm(test, video.contentKey);
     await test.services.downloads.removeAllDownloads();
-    await waitUntil(async () => (await test.services.library.getVideo(video.contentKey)) === null);
+    await waitUntil(async () => (await getLibraryVideo(test, video.contentKey)) === null);
   });
 
   it('has its subtitle and artwork with the server off and the cache cleared', async () => {

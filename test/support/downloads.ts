@@ -7,9 +7,8 @@ import type { RemoteFile, Video } from '../../src/lib/media/types';
 import type { Services } from '../../src/services/createServices';
 import type { LocalCopy } from '../../src/services/downloads/downloadService';
 import { buildVideo } from './buildVideo';
+import { MEBIBYTE } from './units';
 import { waitUntil } from './waitUntil';
-
-export const MEGABYTE = 1024 * 1024;
 
 interface DownloadTest {
   services: Services;
@@ -18,7 +17,7 @@ interface DownloadTest {
 
 export async function hashFile(absolutePath: string): Promise<string> {
   const hash = createHash('sha256');
-  await pipeline(createReadStream(absolutePath, { highWaterMark: MEGABYTE }), hash);
+  await pipeline(createReadStream(absolutePath, { highWaterMark: MEBIBYTE }), hash);
   return hash.digest('hex');
 }
 

@@ -1,25 +1,22 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { TEST_LOGIN } from '../../../dev/testLogin';
+import { pressButton } from '../../../test/support/connectFlow';
 import { createDownloadTest } from '../../../test/support/createDownloadTest';
 import {
   buildVideoAtPath,
-  MEGABYTE,
   startDownloads,
   waitForSavedBytes,
   waitForStatus,
 } from '../../../test/support/downloads';
 import { renderApp, renderWithServices } from '../../../test/support/renderApp';
+import { MEBIBYTE } from '../../../test/support/units';
 import { DownloadsScreen } from './DownloadsScreen';
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function renderRunningQueue() {
   const test = await createDownloadTest();
-  test.downloader.holdAt(MEGABYTE);
+  test.downloader.holdAt(MEBIBYTE);
   await startDownloads(test, 'A.mkv', 'B.mkv', 'C.mkv');
-  await waitForSavedBytes(test, MEGABYTE);
+  await waitForSavedBytes(test, MEBIBYTE);
   renderWithServices(<DownloadsScreen />, test);
   return test;
 }
@@ -99,7 +96,7 @@ it('removes the watched downloads after a confirmation', async () => {
 
 it('shows "Not enough storage" with a Retry that works once there is space', async () => {
   const test = await createDownloadTest();
-  test.adapters.files.freeBytes = 100 * MEGABYTE;
+  test.adapters.files.freeBytes = 100 * MEBIBYTE;
   await startDownloads(test, 'A.mkv');
   await waitForStatus(test, 'failed');
   renderWithServices(<DownloadsScreen />, test);

@@ -2,6 +2,7 @@ import { crawlFakeShare } from '../../../test/support/crawlFakeShare';
 import { downloadVideo } from '../../../test/support/downloads';
 import { drawPicture, inspectPicture } from '../../../test/support/photos/pictures';
 import { waitUntil } from '../../../test/support/waitUntil';
+import { selectVideo } from '../../db/queries/videos';
 import type { FrameRequest } from '../../platform/imaging';
 
 const MOVIE = 'Movies/Film (2019)/Film (2019).mkv';
@@ -24,7 +25,7 @@ async function createArtworkTest(videoPaths: string[], imageWidths: Record<strin
     return { width: 1920, height: 1080, durationSec: 5400 };
   });
   test.adapters.videoProbe.extractFrame = extractFrame;
-  const { artwork, crawl, library, downloads } = test.services;
+  const { artwork, crawl, database, downloads } = test.services;
   const video = await crawl.describeVideo(test.getRemoteFile(videoPaths.at(-1)));
 
   async function getArtworkWidth(...parameters: Parameters<typeof artwork.getArtwork>) {
@@ -43,7 +44,7 @@ async function createArtworkTest(videoPaths: string[], imageWidths: Record<strin
     await test.services.servers.checkServer(test.serverId);
   }
 
-  const getDuration = async () => (await library.getVideo(video.contentKey)).durationSec;
+  const getDuration = async () => (await selectVideo(database, video.contentKey)).durationSec;
   return {
     ...test,
     artwork,

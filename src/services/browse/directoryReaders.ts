@@ -1,6 +1,6 @@
 import { selectDirectoryPage } from '../../db/queries/directoryEntries';
 import { mergeEntries, type BrowseEntry, type DirectoryEntry } from '../../lib/browse/entries';
-import { SmbError } from '../../lib/errors/smbError';
+import { throwIfAborted } from '../../lib/errors/smbError';
 import type { SharePath } from '../../lib/media/types';
 import { LIST_PAGE_SIZE } from '../../platform/smb';
 import type { ServiceContext } from '../context';
@@ -16,10 +16,6 @@ interface ReadOptions {
   signal: AbortSignal;
   /** Receives the sorted entries of the pages so far, unless they are complete. */
   onProgress?(entries: BrowseEntry[]): void;
-}
-
-function throwIfAborted(signal: AbortSignal): void {
-  if (signal.aborted) throw new SmbError('cancelled', 'the directory read was aborted');
 }
 
 async function mergePages(

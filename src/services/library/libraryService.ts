@@ -25,7 +25,6 @@ import {
   selectVideosInProgress,
   VIDEO_ORDER_BY_SORT,
 } from '../../db/queries/libraryVideos';
-import { selectVideo } from '../../db/queries/videos';
 import type {
   LibraryItem,
   LibraryVideo,
@@ -49,8 +48,6 @@ export interface LibraryService {
   listContinueWatching(): Promise<LibraryVideo[]>;
   /** The next episode of each recently watched show that has no episode in progress. */
   listNextUp(): Promise<LibraryVideo[]>;
-  /** The primary version. */
-  getVideo(contentKey: string): Promise<Video | null>;
   getVideoDetail(contentKey: string): Promise<VideoDetail | null>;
   getShowDetail(showKey: string): Promise<ShowDetail | null>;
   listEpisodes(showKey: string, season: number | null): Promise<LibraryVideo[]>;
@@ -66,7 +63,6 @@ export function createLibraryService({ database }: ServiceContext): LibraryServi
 
   return {
     listContinueWatching,
-    getVideo: (contentKey) => selectVideo(database, contentKey),
     listEpisodes: (showKey, season) => selectSeasonEpisodes(database, showKey, season),
     listEpisodeKeys: (showKey) => selectEpisodeKeys(database, showKey),
 

@@ -1,13 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../../test/support/connectFlow';
 import { createDownloadTest } from '../../../../test/support/createDownloadTest';
-import { buildVideoAtPath, MEGABYTE } from '../../../../test/support/downloads';
+import { buildVideoAtPath } from '../../../../test/support/downloads';
 import { renderWithServices } from '../../../../test/support/renderApp';
+import { MEBIBYTE } from '../../../../test/support/units';
 import { DownloadButton } from './DownloadButton';
 import { SeasonDownloadButton } from './SeasonDownloadButton';
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 describe('DownloadButton', () => {
   it('downloads a video, then offers to remove it', async () => {
@@ -34,7 +32,7 @@ describe('DownloadButton', () => {
 });
 
 describe('SeasonDownloadButton', () => {
-  async function openSeasonSheet(freeBytes = 1000 * MEGABYTE) {
+  async function openSeasonSheet(freeBytes = 1000 * MEBIBYTE) {
     const test = await createDownloadTest();
     test.adapters.files.freeBytes = freeBytes;
     await test.services.playback.setWatched(['A.mkv'], true);
@@ -59,7 +57,7 @@ describe('SeasonDownloadButton', () => {
   });
 
   it('warns when the season exceeds the free space', async () => {
-    await openSeasonSheet(210 * MEGABYTE);
+    await openSeasonSheet(210 * MEBIBYTE);
     expect(await screen.findByText('3 episodes · 12.6 MB · Not all will fit')).toBeOnTheScreen();
   });
 });

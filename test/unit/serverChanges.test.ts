@@ -52,13 +52,13 @@ describe('adding a saved server again', () => {
 describe('editing a server', () => {
   it('lets its running crawl finish', async () => {
     const test = await createTestServices({ files: ['Movies/Film.mkv'] });
-    const release = holdListing(test, 'Movies');
-    const crawl = test.services.crawl.crawlShare(test.shareId);
-    await waitUntil(() => test.smb.requests.some(({ path }) => path === 'Movies'));
+    const newNames = ['Attic', 'Cellar'];
+    test.smb.onRequest = async ({ path }) => {
+      const name = path === 'Movies' && newNames.pop();
+      if (name) await test.services.servers.updateLogin(test.serverId, LOGIN_REQUEST, name);
+    };
 
-    await test.services.servers.updateLogin(test.serverId, LOGIN_REQUEST, 'Attic');
-    release();
-    await crawl;
+    await test.services.crawl.crawlShare(test.shareId);
 
     expect(await readIndex(test.services).listVideos()).toHaveLength(1);
   });
@@ -115,6 +115,20 @@ describe('removing a server', () => {
 
     await waitUntil(() => getDownload().status === 'done');
     expect(test.downloader.transfers.at(-1).offset).toBe(2 * MEBIBYTE);
+  });
+
+  it('reunites a download with its file when that returns without its correction', async () => {
+    const test = await createTestServices({ files: ['Rips/Show S01E02 (2019).mkv'] });
+    const { crawl, downloads, servers } = test.services;
+    const index = readIndex(test.services);
+    await crawl.setDirectoryRule({ shareId: test.shareId, path: 'Rips' }, 'movies');
+    await crawl.crawlShare(test.shareId);
+    await downloads.enqueueVideos(await index.listVideos());
+
+    await servers.removeServer(test.serverId);
+    await crawl.crawlShare((await addServer(test, ['Media'])).shares[0].id);
+
+    expect(await index.listVideos()).toMatchObject([{ type: 'episode' }]);
   });
 
   it('deletes its corrections', async () => {

@@ -1,7 +1,9 @@
 import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
-import { FILE_KEY_PREFIX } from '../../lib/classification/contentKey';
-import type { IndexedVideo } from '../../lib/crawl/successors';
+import { FILE_KEY_PREFIX, parseFileKey } from '../../lib/classification/contentKey';
+import type { IndexedVideo, OrphanedVideo } from '../../lib/crawl/successors';
+import { getFileName } from '../../lib/media/paths';
 import type { RemoteFile, Video } from '../../lib/media/types';
+import { hashText } from '../../lib/text/hash';
 import type { Queryable } from '../database';
 import { downloads } from '../schema/downloads';
 import { fileEntries } from '../schema/fileEntries';
@@ -11,7 +13,7 @@ import { jsonList } from './bulk';
 import { matchFileEntry, matchFileVersion } from './remoteFiles';
 import { selectVideo, selectVideos } from './videos';
 
-const USER_DATA_KEYS = sql`(SELECT contentKey FROM playback_state UNION SELECT contentKey FROM download)`;
+const isOrphaned = sql`NOT EXISTS (SELECT 1 FROM media_item WHERE contentKey = data.contentKey AND fileId IS NOT NULL)`;
 
 function selectIndexedVideos(
   database: Queryable,
@@ -51,12 +53,20 @@ export function selectLostVideos(database: Queryable, fileIds: number[]): Promis
   );
 }
 
-/** The file-based keys of user data that no indexed file has. */
-export async function selectOrphanedFileKeys(database: Queryable): Promise<string[]> {
-  const rows = await database.values<[string]>(sql`
-    SELECT contentKey FROM ${USER_DATA_KEYS} data WHERE contentKey LIKE ${`${FILE_KEY_PREFIX}%`}
-      AND NOT EXISTS (SELECT 1 FROM media_item WHERE contentKey = data.contentKey AND fileId IS NOT NULL)`);
-  return rows.flat();
+/** The user data that no indexed file has, where its key or its download tells which file it had. */
+export async function selectOrphanedVideos(database: Queryable): Promise<OrphanedVideo[]> {
+  const fileKeys = await database.values<[string]>(sql`
+    SELECT contentKey FROM playback_state data WHERE contentKey LIKE ${`${FILE_KEY_PREFIX}%`} AND ${isOrphaned}`);
+  const sources = await database.values<[string, string]>(
+    sql`SELECT contentKey, source FROM download data WHERE ${isOrphaned}`,
+  );
+  return [
+    ...fileKeys.map(([contentKey]) => ({ contentKey, ...parseFileKey(contentKey) })),
+    ...sources.map(([contentKey, json]) => {
+      const { path, size, modifiedAt } = JSON.parse(json) as RemoteFile;
+      return { contentKey, size, modifiedAt, nameHash: hashText(getFileName(path)) };
+    }),
+  ];
 }
 
 /** The videos that match `condition` and have one of `sizes` or `titleKeys`. */

@@ -16,8 +16,8 @@ export interface IndexedVideo {
   seenInCrawl: number;
 }
 
-/** What a file-based content key tells about a video that is no longer indexed. */
-interface OrphanedVideo extends Pick<IndexedVideo, 'contentKey' | 'size' | 'modifiedAt'> {
+/** What a file-based content key or a download tells about a video that is no longer indexed. */
+export interface OrphanedVideo extends Pick<IndexedVideo, 'contentKey' | 'size' | 'modifiedAt'> {
   nameHash: number;
 }
 

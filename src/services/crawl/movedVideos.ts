@@ -3,10 +3,9 @@ import { deleteMediaItems, updatePrimaryVersions } from '../../db/queries/mediaI
 import {
   moveUserData,
   selectLostVideos,
-  selectOrphanedFileKeys,
+  selectOrphanedVideos,
   selectSimilarVideos,
 } from '../../db/queries/userDataMoves';
-import { parseFileKey } from '../../lib/classification/contentKey';
 import {
   createSuccessorFinder,
   type IndexedVideo,
@@ -49,11 +48,7 @@ export async function followMovedVideos(
   await forEachChunk(unseenIds, LOOKUP_CHUNK_SIZE, async (ids) => {
     lostVideos.push(...(await selectLostVideos(database, ids)));
   });
-  const orphans = (await selectOrphanedFileKeys(database)).map((contentKey) => ({
-    contentKey,
-    ...parseFileKey(contentKey),
-  }));
-  const missingVideos = [...lostVideos, ...orphans];
+  const missingVideos = [...lostVideos, ...(await selectOrphanedVideos(database))];
   if (missingVideos.length === 0) return;
 
   const candidates = await selectSimilarVideos(database, not(isUnseen), {

@@ -1,10 +1,7 @@
 import { insertCrawlRun, selectLastCrawlRun, updateCrawlRun } from '../../db/queries/crawlRuns';
+import { selectDirectoryPage } from '../../db/queries/directoryEntries';
 import { selectDirectoryRules } from '../../db/queries/directoryRules';
-import {
-  countLibraryItems,
-  markSubtreeSeen,
-  selectEntriesAfter,
-} from '../../db/queries/fileEntryWrites';
+import { countLibraryItems, markSubtreeSeen } from '../../db/queries/fileEntryWrites';
 import { selectShare } from '../../db/queries/servers';
 import type { CrawlRun } from '../../db/schema/crawlRuns';
 import { isInSubtree } from '../../lib/crawl/scope';
@@ -19,6 +16,7 @@ import { TreeWalker, type WalkOptions, type WalkResult } from './treeWalker';
 
 /** A share with this many items that lists no file is more likely unmounted than emptied. */
 const MIN_PROTECTED_ITEM_COUNT = 10;
+const MAX_ATTEMPT_COUNT = 10;
 
 export class EmptyShareError extends Error {
   override readonly name = 'EmptyShareError';
@@ -121,10 +119,12 @@ async function runCrawl(context: ServiceContext, request: CrawlRequest): Promise
 export async function runCrawlAcrossSessions(
   context: ServiceContext,
   request: CrawlRequest,
+  attemptCount = 1,
 ): Promise<CrawlRun> {
   return runCrawl(context, request).catch((error: unknown) => {
-    if (getErrorCode(error) !== 'cancelled' || request.signal.aborted) throw error;
-    return runCrawl(context, request);
+    const wasSessionReplaced = getErrorCode(error) === 'cancelled' && !request.signal.aborted;
+    if (!wasSessionReplaced || attemptCount === MAX_ATTEMPT_COUNT) throw error;
+    return runCrawlAcrossSessions(context, request, attemptCount + 1);
   });
 }
 
@@ -142,7 +142,7 @@ export async function reindexStoredEntries(
   const lastNames: string[] = [];
   async function listPage(path: string, cursor: number | undefined): Promise<ListPage> {
     const previousName = cursor === undefined ? '' : (lastNames[cursor] ?? '');
-    const entries = await selectEntriesAfter(
+    const entries = await selectDirectoryPage(
       database,
       { shareId, path },
       previousName,

@@ -1,6 +1,5 @@
-import { and, count, eq, gt, inArray, lt, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, inArray, lt, sql, type SQL } from 'drizzle-orm';
 import type { SharePath } from '../../lib/media/types';
-import type { SmbEntry } from '../../platform/smb';
 import type { Queryable } from '../database';
 import { fileEntries } from '../schema/fileEntries';
 import { mediaItems } from '../schema/mediaItems';
@@ -136,24 +135,6 @@ export async function upsertFileEntries(database: Queryable, rows: FileEntryRow[
       ['isDir', 'size', 'modifiedAt', 'kind', 'seenInCrawl', 'sliceHash', 'classifierKey'],
     ),
   );
-}
-
-/** Up to `limit` entries of `directory` whose names follow `previousName`. */
-export function selectEntriesAfter(
-  database: Queryable,
-  directory: SharePath,
-  previousName: string,
-  limit: number,
-): Promise<SmbEntry[]> {
-  const { shareId, parentPath, name, isDir, size, modifiedAt } = fileEntries;
-  return database
-    .select({ name, isDir, size, modifiedAt })
-    .from(fileEntries)
-    .where(
-      and(eq(shareId, directory.shareId), eq(parentPath, directory.path), gt(name, previousName)),
-    )
-    .orderBy(name)
-    .limit(limit);
 }
 
 /** Also deletes their media items and photos. Resolves to the number of deleted files. */

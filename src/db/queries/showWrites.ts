@@ -87,8 +87,11 @@ export async function updateShowSummaries(database: Queryable, showKeys: string[
     WHERE showKey IN ${jsonList(showKeys)}`);
 }
 
-export async function deleteEmptyShows(database: Queryable): Promise<void> {
-  await database.run(
-    sql`DELETE FROM show WHERE NOT EXISTS (SELECT 1 FROM media_item WHERE showId = show.id)`,
-  );
+/** `titleKeys` limits the search to the shows of those titles. `;` is the character after `:`. */
+export async function deleteEmptyShows(database: Queryable, titleKeys?: string[]): Promise<void> {
+  const isCandidate = titleKeys
+    ? sql`id IN (SELECT show.id FROM ${jsonList(titleKeys)} CROSS JOIN show ON showKey BETWEEN value AND value || ';')`
+    : sql`true`;
+  await database.run(sql`
+    DELETE FROM show WHERE ${isCandidate} AND NOT EXISTS (SELECT 1 FROM media_item WHERE showId = show.id)`);
 }

@@ -77,6 +77,14 @@ function collectSidecars(
   return sidecars;
 }
 
+function countTitles(videos: Map<string, VideoFields>): number {
+  const titles = Array.from(
+    videos.values(),
+    (video) => `${video.titleKey}:${video.type === 'movie' ? video.year : ''}`,
+  );
+  return new Set(titles).size;
+}
+
 function attachArtwork(
   { directory, isWholeDirectory }: ListingSlice,
   videos: Map<string, VideoFields>,
@@ -86,13 +94,7 @@ function attachArtwork(
   if (videos.size === 0) return plannedVideos;
   const sidecars = collectSidecars(directory.path, imageNames);
   const hasDirectoryArtwork = listArtworkDirectories(directory).some(hasArtwork);
-  const titles = new Set(
-    Array.from(
-      videos.values(),
-      (video) => `${video.titleKey}:${video.type === 'movie' ? video.year : ''}`,
-    ),
-  );
-  const isOnlyTitle = isWholeDirectory && titles.size === 1;
+  const isOnlyTitle = hasDirectoryArtwork && isWholeDirectory && countTitles(videos) === 1;
   for (const [name, fields] of videos) {
     const images = sidecars.size > 0 ? sidecars.get(getFoldedStem(name)) : undefined;
     const artwork =

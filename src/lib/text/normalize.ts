@@ -5,6 +5,7 @@ const APOSTROPHE_PATTERN = /['`\u2018\u2019\u02bc]/g;
 // ASCII, Latin-1, general and CJK punctuation. `%`, `#`, `+`, `&`, `@` and `$` are part of names.
 const SEPARATOR_PATTERN =
   /[\s!"(-*,-/:-?[-_{-~\u00a1\u00ab\u00b7\u00bb\u00bf\u2010-\u2027\u3001\u3002\u3008-\u3011\u30fb]+/g;
+const PLAIN_WORDS_PATTERN = /^[A-Za-z\d]+(?: [A-Za-z\d]+)*$/;
 const LEADING_ARTICLE_PATTERN = /^(?:the|an?) (?=.)/;
 const NUMBER_PATTERN = /0*(\d+)/g;
 
@@ -46,6 +47,7 @@ function encodeNumbers(text: string): string {
  * both the stored text and the query. The result can contain `%`, but not `_` or a backslash.
  */
 export function normalizeSearchText(text: string): string {
+  if (PLAIN_WORDS_PATTERN.test(text)) return text.toLowerCase();
   return foldCaseAndAccents(text)
     .replace(APOSTROPHE_PATTERN, '')
     .replace(SEPARATOR_PATTERN, ' ')

@@ -7,7 +7,7 @@ import {
   upsertMediaItems,
   upsertPhotos,
 } from '../../db/queries/mediaItemWrites';
-import { deleteEmptyShows, selectShowIds } from '../../db/queries/showWrites';
+import { selectShowIds } from '../../db/queries/showWrites';
 import { moveUserData } from '../../db/queries/userDataMoves';
 import { createShowKey } from '../../lib/classification/contentKey';
 import { refreshShows, SHOW_CHUNK_SIZE } from './shows';
@@ -68,6 +68,5 @@ export async function applyChanges(
   // The summaries of existing shows are refreshed once, when the crawl ends.
   for (const titleKeys of splitIntoChunks(newTitleKeys, SHOW_CHUNK_SIZE))
     await refreshShows(transaction, titleKeys);
-  if (newTitleKeys.length > 0) await deleteEmptyShows(transaction);
   return moveUserData(transaction, changes.newKeysByOldKey);
 }

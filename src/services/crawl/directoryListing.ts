@@ -20,8 +20,13 @@ const AVERAGE_SLICE_SIZE = 64;
 const GROUPING_CHUNK_SIZE = 500;
 const HASH_MODULUS = 2 ** 52;
 
+/** Three code units hold the low 48 bits, and hash faster than decimal digits. */
+function encodeInteger(value: number): string {
+  return String.fromCharCode(value, value / 2 ** 16, value / 2 ** 32);
+}
+
 function hashEntry({ name, isDir, size, modifiedAt }: SmbEntry): number {
-  return hashText(`${isDir ? '' : size}/${modifiedAt}/${name}`);
+  return hashText(encodeInteger(isDir ? -1 : size) + encodeInteger(modifiedAt) + name);
 }
 
 /** A sum is independent of the order of the entries, which servers do not keep. */

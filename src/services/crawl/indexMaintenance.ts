@@ -46,7 +46,6 @@ export async function updateDownloadItems(transaction: Queryable): Promise<boole
     transaction,
     items.map(({ titleKey }) => titleKey),
   );
-  await deleteEmptyShows(transaction);
   return true;
 }
 
@@ -105,6 +104,5 @@ export async function refreshLibrary({ database, events }: ServiceContext): Prom
   await forEachChunk(await selectShowTitleKeys(database), SHOW_CHUNK_SIZE, (titleKeys) =>
     database.runTransaction((transaction) => refreshShows(transaction, titleKeys)),
   );
-  await deleteEmptyShows(database);
   events.emit('indexChanged');
 }

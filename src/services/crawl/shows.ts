@@ -1,6 +1,7 @@
 import type { Queryable } from '../../db/database';
 import {
   assignEpisodesToShows,
+  deleteEmptyShows,
   hasRepeatedEpisodes,
   selectShowSpellings,
   updateShowSummaries,
@@ -54,7 +55,7 @@ function createShowRow(showKey: string, title: string, year: number | null): Sho
   };
 }
 
-/** Derives the shows of `titleKeys` from their episodes. It can leave a show without any. */
+/** Derives the shows of `titleKeys` from their episodes, and deletes those that have none. */
 export async function refreshShows(database: Queryable, titleKeys: string[]): Promise<void> {
   const allSpellings = await selectShowSpellings(database, titleKeys);
   allSpellings.sort((first, second) => compareTitles(first.title, second.title));
@@ -72,4 +73,5 @@ export async function refreshShows(database: Queryable, titleKeys: string[]): Pr
   await upsertShows(database, [...rows.values()]);
   await assignEpisodesToShows(database, assignments);
   await updateShowSummaries(database, [...rows.keys()]);
+  await deleteEmptyShows(database, titleKeys);
 }

@@ -12,6 +12,9 @@ import {
 } from './catalogue';
 import { DEMO_PHOTOS } from './photoCatalogue';
 
+export const LONG_TITLE =
+  'A Remarkably Long and Entirely Unabridged Account of the Journey to the Other Side of the Mountain and Back Again';
+
 const DAY_MS = 86_400_000;
 const LAST_IMPORT_TIME = Date.UTC(2025, 9, 18, 20, 30);
 /** Reported sizes are those of real videos; the fake share pads each file with zeros. */
@@ -127,11 +130,7 @@ export function listDemoFiles(): DemoFile[] {
 
 /** Very long, CJK and right-to-left names, for checking layouts. */
 export function listUnusualTitleFiles(): DemoFile[] {
-  const titles = [
-    'A Remarkably Long and Entirely Unabridged Account of the Journey to the Other Side of the Mountain and Back Again',
-    '夜明けの港と七つの灯台の物語',
-    'رحلة إلى ما وراء الكثبان الحمراء',
-  ];
+  const titles = [LONG_TITLE, '夜明けの港と七つの灯台の物語', 'رحلة إلى ما وراء الكثبان الحمراء'];
   return DEMO_MOVIES.slice(0, titles.length).flatMap((clip, index) => {
     const title = titles[index];
     return [

@@ -1,7 +1,16 @@
-import { useEffect, useRef, useState, type SyntheticEvent } from 'react';
+import { useEffect, useRef, useState, type CSSProperties, type SyntheticEvent } from 'react';
 import type { VideoEngineProps } from '../../src/platform/video';
 
 const AUDIO_TRACK = { id: 1, name: 'Track 1' };
+/** As high as the picture, so that subtitles appear on it as they do in VLC. */
+const VIDEO_STYLE: CSSProperties = {
+  position: 'absolute',
+  inset: 0,
+  margin: 'auto',
+  width: '100%',
+  maxHeight: '100%',
+  pointerEvents: 'none',
+};
 
 /** The video element reads WebVTT only, which differs from SRT in its header and timestamps. */
 async function loadWebVttUrl(uri: string): Promise<string> {
@@ -60,7 +69,7 @@ export function HtmlVideoView(props: VideoEngineProps): React.JSX.Element {
       ref={videoRef}
       src={source.uri}
       playsInline
-      style={{ position: 'absolute', width: '100%', height: '100%', pointerEvents: 'none' }}
+      style={VIDEO_STYLE}
       onLoadedMetadata={handleLoadedMetadata}
       onTimeUpdate={({ currentTarget: { currentTime, duration } }) =>
         onEvent({ type: 'progress', positionSec: currentTime, durationSec: duration || 0 })

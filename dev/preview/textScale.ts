@@ -1,6 +1,6 @@
 import { Dimensions } from 'react-native';
 
-const TEXT_SELECTOR = '[dir="auto"], input, textarea';
+const TEXT_SELECTOR = '[dir="auto"], [dir="auto"] > span, input, textarea';
 
 interface Fiber {
   return: Fiber | null;

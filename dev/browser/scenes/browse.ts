@@ -1,50 +1,47 @@
-import type { Scene, SceneContext } from '../scene';
-
-async function pressButtons({ page }: SceneContext, ...names: (string | RegExp)[]): Promise<void> {
-  for (const name of names) await page.getByRole('button', { name, exact: true }).click();
-}
+import type { Scene } from '../scene';
+import { pressButtons } from '../steps';
 
 export const scenes: Scene[] = [
   {
     name: 'flow',
     async run(context) {
-      const { navigate, capture } = context;
+      const { page, navigate, capture } = context;
       await navigate('Tabs', { screen: 'Browse' });
       await capture('servers');
-      await pressButtons(context, /^Home NAS/);
+      await pressButtons(page, /^Home NAS/);
       await capture('shares');
-      await pressButtons(context, 'Media', 'Movies, folder');
+      await pressButtons(page, 'Media', 'Movies, folder');
       await capture('directories');
-      await pressButtons(context, /^Across the Red Sand/);
+      await pressButtons(page, /^Across the Red Sand/);
       await capture('files');
-      await pressButtons(context, 'Folder options');
+      await pressButtons(page, 'Folder options');
       await capture('rules');
       await context.page.getByRole('radio', { name: 'Treat as Home Videos' }).click();
-      await pressButtons(context, /^Actions for/);
+      await pressButtons(page, /^Actions for/);
       await capture('actions');
     },
   },
   {
     name: 'states',
     async run(context) {
-      const { app, navigate, capture } = context;
+      const { page, app, navigate, capture } = context;
       await app.evaluate(({ share }) =>
         ['Empty', 'Slow', 'Unindexed'].forEach((path) => share.addDirectory(path)),
       );
       await navigate('Tabs', { screen: 'Browse' });
-      await pressButtons(context, /^Home NAS/, 'Media', 'Empty, folder');
+      await pressButtons(page, /^Home NAS/, 'Media', 'Empty, folder');
       await capture('empty');
 
       await app.evaluate(({ smb }) => {
         smb.onRequest = ({ path }) => (path === 'Slow' ? new Promise(() => {}) : undefined);
       });
-      await pressButtons(context, 'Back', 'Slow, folder');
+      await pressButtons(page, 'Back', 'Slow, folder');
       await capture('loading');
 
       await app.evaluate(({ server }) => void (server.isOnline = false));
-      await pressButtons(context, 'Back', 'Unindexed, folder');
+      await pressButtons(page, 'Back', 'Unindexed, folder');
       await capture('offline');
-      await pressButtons(context, 'Back', 'TV, folder');
+      await pressButtons(page, 'Back', 'TV, folder');
       await capture('offlineIndexed');
     },
   },
@@ -62,7 +59,7 @@ export const scenes: Scene[] = [
         return resolve;
       });
       await navigate('Tabs', { screen: 'Browse' });
-      await pressButtons(context, /^Home NAS/, 'Media', 'Large, folder');
+      await pressButtons(page, /^Home NAS/, 'Media', 'Large, folder');
       await page.getByText('500 items so far').waitFor();
       await page
         .getByTestId('entry-list')

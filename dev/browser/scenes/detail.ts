@@ -1,26 +1,19 @@
-import type { Scene, SceneContext } from '../scene';
-
-async function openVideo({ app, navigate }: SceneContext, title: string): Promise<void> {
-  const { contentKey } = await app.evaluate((handle, name) => handle.findVideo(name), title);
-  await navigate('VideoDetail', { contentKey });
-}
+import type { Scene } from '../scene';
+import { openVideo, takeServerOffline } from '../steps';
 
 export const scenes: Scene[] = [
   {
     name: 'video',
     hasProgress: true,
     async run(context) {
-      const { app, capture } = context;
+      const { capture } = context;
       await openVideo(context, 'Across the Red Sand');
       await capture('resume');
       await openVideo(context, 'Beyond the Rings');
       await capture('versions');
       await openVideo(context, 'Otters at the zoo');
       await capture('homeVideo');
-      await app.evaluate(({ server, services }) => {
-        server.isOnline = false;
-        return services.servers.checkServer(1);
-      });
+      await takeServerOffline(context);
       await capture('offline');
     },
   },

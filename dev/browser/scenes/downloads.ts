@@ -1,44 +1,6 @@
+import { LONG_TITLE } from '../../demo/listDemoFiles';
 import type { Scene, SceneContext } from '../scene';
-
-const LONG_TITLE =
-  'A Remarkably Long and Entirely Unabridged Account of the Journey to the Other Side of the Mountain and Back Again';
-
-async function pressButtons({ page }: SceneContext, ...names: (string | RegExp)[]): Promise<void> {
-  for (const name of names) await page.getByRole('button', { name, exact: true }).first().click();
-}
-
-function enqueueTitles({ app }: SceneContext, titles: string[]): Promise<void> {
-  return app.evaluate(
-    async ({ findVideo, services }, names) =>
-      services.downloads.enqueueVideos(await Promise.all(names.map(findVideo))),
-    titles,
-  );
-}
-
-async function completeTitles(context: SceneContext, titles: string[]): Promise<void> {
-  await context.app.evaluate(({ downloader }) => void (downloader.chunkDelayMs = 0));
-  await enqueueTitles(context, titles);
-  await context.page.waitForFunction(
-    () =>
-      window.homereel.services.downloads
-        .getSnapshot()
-        .downloads.every(({ status }) => status === 'done'),
-    undefined,
-    { timeout: 120_000 },
-  );
-}
-
-/** Queues `titles`, and holds the first one at 60 MB, by when it has a rate. */
-async function holdTitles(context: SceneContext, titles: string[]): Promise<void> {
-  await context.app.evaluate(({ downloader }) => {
-    downloader.chunkDelayMs = 20;
-    downloader.holdAt(60e6);
-  });
-  await enqueueTitles(context, titles);
-  await context.page.waitForFunction(
-    () => (window.homereel.services.downloads.getSnapshot().progress?.bytesDone ?? 0) > 45e6,
-  );
-}
+import { completeTitles, holdTitles, pressButtons } from '../steps';
 
 async function scrollDown({ page }: SceneContext): Promise<void> {
   const { width = 0, height = 0 } = page.viewportSize() ?? {};
@@ -51,18 +13,18 @@ export const scenes: Scene[] = [
     name: 'queue',
     hasProgress: true,
     async run(context) {
-      const { navigate, capture } = context;
+      const { page, navigate, capture } = context;
       await navigate('Tabs', { screen: 'Downloads' });
       await capture('empty');
       await completeTitles(context, ['Low Tide', 'Safe Harbour', 'Otters at the zoo']);
       await holdTitles(context, ['Paper Lanterns', 'Dead Reckoning', 'Cold Water Summit']);
-      await pressButtons(context, /^Pause Cold Water Summit/);
+      await pressButtons(page, /^Pause Cold Water Summit/);
       await capture('running');
       await scrollDown(context);
       await capture('complete');
-      await pressButtons(context, 'Manage downloads');
+      await pressButtons(page, 'Manage downloads');
       await capture('menu');
-      await pressButtons(context, 'Remove watched');
+      await pressButtons(page, 'Remove watched');
       await context.page.getByRole('alertdialog').waitFor();
       await capture('removal');
     },
@@ -96,7 +58,7 @@ export const scenes: Scene[] = [
       });
       await page.getByText('Home NAS needs your password').first().waitFor();
       await capture('password');
-      await pressButtons(context, /^Options for Across the Red Sand/);
+      await pressButtons(page, /^Options for Across the Red Sand/);
       await capture('actions');
     },
   },
@@ -110,13 +72,13 @@ export const scenes: Scene[] = [
       await holdTitles(context, ['The Night Ferry', 'Paper Lanterns', 'Dead Reckoning']);
       const { showKey } = await app.evaluate(({ findVideo }) => findVideo('Low Tide'));
       await navigate('ShowDetail', { showKey: showKey ?? '' });
-      await pressButtons(context, 'Download Season 1');
+      await pressButtons(page, 'Download Season 1');
       await capture('season');
       await page.keyboard.press('Escape');
       await page.getByRole('button', { name: 'Dismiss' }).waitFor({ state: 'detached' });
       await scrollDown(context);
       await capture('episodes');
-      await pressButtons(context, 'Dead Reckoning: Queued');
+      await pressButtons(page, 'Dead Reckoning: Queued');
       await capture('actions');
     },
   },

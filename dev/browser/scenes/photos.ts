@@ -1,5 +1,6 @@
 import type { DemoNetwork } from '../../preview/demoNetwork';
 import type { Scene, SceneContext } from '../scene';
+import { takeServerOffline } from '../steps';
 import { openTouchScreen, type Point } from '../touchScreen';
 
 const ALBUM = 'Photos/2025/Mountain lakes';
@@ -87,13 +88,6 @@ async function waitForZoomScale(
       Math.abs(element.getBoundingClientRect().width / element.offsetWidth - scale) < 0.01,
     { element, scale },
   );
-}
-
-async function takeServerOffline({ app }: SceneContext): Promise<void> {
-  await app.evaluate(({ server, services }) => {
-    server.isOnline = false;
-    return services.servers.checkServer(1);
-  });
 }
 
 export const scenes: Scene[] = [

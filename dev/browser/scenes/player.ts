@@ -1,36 +1,11 @@
 import type { Page } from 'playwright-core';
+import { LONG_TITLE } from '../../demo/listDemoFiles';
 import type { Scene, SceneContext } from '../scene';
+import { openPausedPlayer, openPlayer, pressButtons, scrubTo } from '../steps';
 
 const PINCH_STEP_COUNT = 10;
 const MOVIE_TITLE = 'Across the Red Sand';
 const EPISODE_TITLE = 'Paper Lanterns';
-const LONG_TITLE =
-  'A Remarkably Long and Entirely Unabridged Account of the Journey to the Other Side of the Mountain and Back Again';
-
-async function openPlayer({ app, navigate }: SceneContext, title: string): Promise<void> {
-  const video = await app.evaluate((handle, videoTitle) => handle.findVideo(videoTitle), title);
-  await navigate('Player', { video });
-}
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-/** Pausing keeps the controls on screen. */
-async function openPausedPlayer(context: SceneContext, title: string): Promise<void> {
-  await openPlayer(context, title);
-  await pressButton(context.page, 'Pause');
-  await context.page.waitForFunction(() => {
-    const video = document.querySelector('video');
-    return video !== null && video.played.length > 0 && video.paused;
-  });
-}
-
-async function scrubTo(page: Page, ratio: number): Promise<void> {
-  const slider = page.getByRole('slider', { name: 'Position' });
-  const { width = 0, height = 0 } = (await slider.boundingBox()) ?? {};
-  await slider.click({ position: { x: width * ratio, y: height / 2 } });
-}
 
 function getViewport(page: Page): { width: number; height: number } {
   return page.viewportSize() ?? { width: 0, height: 0 };
@@ -85,22 +60,22 @@ export const scenes: Scene[] = [
         ),
       );
       await capture('resumed');
-      await pressButton(page, 'Subtitles');
+      await pressButtons(page, 'Subtitles');
       await capture('subtitles');
       await page.getByRole('radio', { name: /English/ }).click();
-      await pressButton(page, 'Options');
+      await pressButtons(page, 'Options');
       await capture('options');
-      await pressButton(page, /^Speed/);
+      await pressButtons(page, /^Speed/);
       await capture('speed');
       await page.getByRole('radio', { name: '1.5×' }).click();
       await scrubTo(page, 0.2);
-      await pressButton(page, 'Set loop start');
+      await pressButtons(page, 'Set loop start');
       await scrubTo(page, 0.35);
-      await pressButton(page, 'Set loop end');
+      await pressButtons(page, 'Set loop end');
       await scrubTo(page, 0.26);
-      await pressButton(page, 'Fill screen');
+      await pressButtons(page, 'Fill screen');
       await capture('loop');
-      await pressButton(page, 'Lock controls');
+      await pressButtons(page, 'Lock controls');
       await capture('locked');
     },
   },
@@ -112,7 +87,7 @@ export const scenes: Scene[] = [
       await scrubTo(page, 0.995);
       await page.getByRole('button', { name: 'Cancel Up Next' }).waitFor();
       await capture('up-next');
-      await pressButton(page, /^Play next/);
+      await pressButtons(page, /^Play next/);
       await page.getByText(/S1 E4/).last().waitFor();
       await page.getByRole('button', { name: 'Pause' }).waitFor({ state: 'detached' });
       const { width, height } = getViewport(page);
@@ -188,16 +163,16 @@ export const scenes: Scene[] = [
         server.isOnline = true;
         share.addFile(filePath, { size: 4096 });
       }, path);
-      await pressButton(page, 'Retry');
+      await pressButtons(page, 'Retry');
       await captureError(context, 'Can’t play this video', 'cannot-decode');
 
       await app.evaluate(({ share }, filePath) => share.remove(filePath), path);
-      await pressButton(page, 'Retry');
+      await pressButtons(page, 'Retry');
       await captureError(context, 'File missing', 'missing');
 
       await app.evaluate(({ server }) => server.passwords.clear());
-      await pressButton(page, 'Retry');
-      await captureError(context, 'Sign-in needed', 'sign-in');
+      await pressButtons(page, 'Retry');
+      await captureError(context, 'Password needed', 'sign-in');
     },
   },
 ];

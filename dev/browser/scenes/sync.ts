@@ -1,7 +1,7 @@
-import type { Page } from 'playwright-core';
 import { createTestServices } from '../../../test/support/createTestServices';
 import { startSyncServer, type SyncServer } from '../../../test/support/syncServer';
 import type { Scene, SceneContext } from '../scene';
+import { pressButtons } from '../steps';
 
 const LONG_DEVICE_NAME = 'The old tablet on the shelf in the living room 居間のタブレット';
 
@@ -18,10 +18,6 @@ async function pairOtherDevice(server: SyncServer, deviceName: string): Promise<
   await sync.createBackup();
 }
 
-function clickButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 export const scenes: Scene[] = [
   {
     name: 'pairing',
@@ -30,36 +26,36 @@ export const scenes: Scene[] = [
       const server = await startPreviewSyncServer();
       await navigate('Sync');
       await capture('unpaired');
-      await clickButton(page, 'Pair');
+      await pressButtons(page, 'Pair');
       await page.getByText('Enter an address').waitFor();
       await capture('invalid');
       await page.getByLabel('Sync server address').fill(server.url);
       await page.getByLabel('Pairing code').fill((await server.issueCode()).toLowerCase());
-      await clickButton(page, 'Pair');
+      await pressButtons(page, 'Pair');
       await page.getByText('Up to date').waitFor();
       await page.getByText('No backups yet').waitFor();
       await capture('paired');
 
-      await clickButton(page, 'Pair another device');
+      await pressButtons(page, 'Pair another device');
       await page.getByText(/expires in/).waitFor();
       await capture('code');
       await pairOtherDevice(server, LONG_DEVICE_NAME);
       await page.getByText(/is paired$/).waitFor();
       await capture('code-used');
-      await clickButton(page, 'Done');
+      await pressButtons(page, 'Done');
       await page.getByText(`Backup of ${LONG_DEVICE_NAME}`).waitFor();
       await capture('full');
 
-      await clickButton(page, LONG_DEVICE_NAME);
+      await pressButtons(page, LONG_DEVICE_NAME);
       await capture('device-menu');
-      await clickButton(page, 'Rename');
+      await pressButtons(page, 'Rename');
       await page.getByLabel('Name', { exact: true }).fill('Tablet');
       await capture('rename');
-      await clickButton(page, 'Save');
+      await pressButtons(page, 'Save');
       await page.getByText('Backup of Tablet').waitFor();
       await page.getByRole('button', { name: 'Unpair this device' }).scrollIntoViewIfNeeded();
       await capture('bottom');
-      await clickButton(page, 'Unpair this device');
+      await pressButtons(page, 'Unpair this device');
       await capture('unpair');
     },
   },
@@ -71,15 +67,15 @@ export const scenes: Scene[] = [
       await navigate('Sync', { url: server.url });
       await page.getByLabel('Sync server address').fill(server.url);
       await page.getByLabel('Pairing code').fill('WRNG-CODE');
-      await clickButton(page, 'Pair');
+      await pressButtons(page, 'Pair');
       await page.getByText('Wrong or expired code').scrollIntoViewIfNeeded();
       await capture('wrong-code');
-      await clickButton(page, 'Dismiss');
+      await pressButtons(page, 'Dismiss');
       await page.getByLabel('Pairing code').fill(await server.issueCode());
-      await clickButton(page, 'Pair');
+      await pressButtons(page, 'Pair');
       await page.getByText('Up to date').waitFor();
 
-      await clickButton(page, 'Back');
+      await pressButtons(page, 'Back');
       await server.stop();
       await app.evaluate(({ services }) => services.playback.setWatched(['movie:film:2019'], true));
       await navigate('Sync');
@@ -105,13 +101,13 @@ export const scenes: Scene[] = [
       await navigate('Sync', { url: server.url, code: await server.issueCode() });
       await page.getByText('Pair with this server?').waitFor();
       await capture('link');
-      await clickButton(page, 'Pair this device');
-      await clickButton(page, 'Backup of Old phone');
+      await pressButtons(page, 'Pair this device');
+      await pressButtons(page, 'Backup of Old phone');
       await capture('menu');
-      await clickButton(page, 'Restore on this device');
+      await pressButtons(page, 'Restore on this device');
       await page.getByText('Restore this backup?').waitFor();
       await capture('confirmation');
-      await clickButton(page, 'Restore');
+      await pressButtons(page, 'Restore');
       await page.getByLabel('Password', { exact: true }).waitFor();
       await capture('password');
     },

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { usePendingDownloadCount } from '../state/downloads';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -14,6 +14,7 @@ import type { TabParams } from './routes';
 type TabName = keyof TabParams;
 
 const MAX_BADGE_COUNT = 99;
+const MIN_EQUAL_TABS_WIDTH = 360;
 const IS_BLURRED = Platform.OS === 'ios';
 
 const TAB_ICONS: Record<TabName, { selected: IconName; unselected: IconName }> = {
@@ -33,6 +34,7 @@ interface TabProps {
 
 function Tab({ name, isSelected, badgeCount, onPress }: TabProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = useWindowDimensions().width < MIN_EQUAL_TABS_WIDTH;
   const color = isSelected ? 'accentText' : 'secondaryText';
   return (
     <Touchable
@@ -41,7 +43,7 @@ function Tab({ name, isSelected, badgeCount, onPress }: TabProps): ReactElement 
       aria-selected={isSelected}
       accessibilityHint={badgeCount > 0 ? `${badgeCount} in the queue` : undefined}
       onPress={onPress}
-      style={[styles.tab, isSelected && styles.selectedTab]}
+      style={[styles.tab, isNarrow && styles.narrowTab, isSelected && styles.selectedTab]}
     >
       <View>
         <Icon name={TAB_ICONS[name][isSelected ? 'selected' : 'unselected']} color={color} />
@@ -126,24 +128,27 @@ const useStyles = createStylesHook((colors) => ({
     boxShadow: FLOATING_SHADOW,
   },
   blur: { ...StyleSheet.absoluteFill, borderRadius: TAB_BAR_HEIGHT / 2, overflow: 'hidden' },
-  // It grows from its label's width, so that the longest label keeps a margin on a narrow phone.
   tab: {
     flexGrow: 1,
     minWidth: 52,
-    paddingHorizontal: 7,
+    flexBasis: 0,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
     borderRadius: radii.pill,
   },
+  // It grows from its label's width, so that the longest label keeps a margin.
+  narrowTab: { flexBasis: 'auto', paddingHorizontal: 7 },
   selectedTab: { backgroundColor: colors.accentTint },
   label: { fontSize: 10.5, lineHeight: 14 },
   badge: {
     position: 'absolute',
-    top: -4,
+    top: -5,
     left: 14,
-    minWidth: 16,
-    height: 16,
+    minWidth: 19,
+    height: 19,
+    borderWidth: 1.5,
+    borderColor: colors.overlaySurface,
     paddingHorizontal: spacing.xs,
     alignItems: 'center',
     justifyContent: 'center',

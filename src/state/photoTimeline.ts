@@ -32,6 +32,18 @@ export function useTimeline(isFrozen: boolean): UseQueryResult<Timeline> {
   return useQuery({ ...getTimelineQuery(useServices().photos), enabled: !isFrozen });
 }
 
+/** False until it is known. It loads only while `isEnabled`. */
+export function useHasPhotos(isEnabled: boolean): boolean {
+  const { photos } = useServices();
+  const { data: hasPhotos = false } = useQuery({
+    queryKey: ['hasPhotos'],
+    queryFn: async () => (await photos.getTimeline()).photoIds.length > 0,
+    meta: { invalidatedBy: ['crawlFinished'] },
+    enabled: isEnabled,
+  });
+  return hasPhotos;
+}
+
 /** A photo that was removed is null, and makes even a frozen timeline load again. */
 export function useTimelinePage(photoIds: number[]): (TimelinePhoto | null)[] | undefined {
   const { photos } = useServices();

@@ -7,6 +7,7 @@ import { SwitchTrack } from './SwitchTrack';
 import { Text } from './Text';
 import { spacing } from './tokens';
 import { Touchable } from './Touchable';
+import { useHasNarrowRows } from './useHasNarrowRows';
 
 interface RowContentProps {
   title: string;
@@ -16,10 +17,29 @@ interface RowContentProps {
   tone?: Tone;
   /** Secondary text at the end of the row. */
   value?: string;
+  /** Takes the position of `value`. */
+  status?: ReactNode;
   trailing?: ReactNode;
 }
 
-function RowContent({ title, hint, icon, tone, value, trailing }: RowContentProps): ReactElement {
+function RowContent({
+  title,
+  hint,
+  icon,
+  tone,
+  value,
+  status,
+  trailing,
+}: RowContentProps): ReactElement {
+  const isStacked = useHasNarrowRows();
+  const secondaryContent =
+    value === undefined ? (
+      status
+    ) : (
+      <Text color="secondaryText" hasTabularDigits style={!isStacked && styles.value}>
+        {value}
+      </Text>
+    );
   return (
     <>
       {icon && <IconTile icon={icon} tone={tone} />}
@@ -32,12 +52,9 @@ function RowContent({ title, hint, icon, tone, value, trailing }: RowContentProp
             {hint}
           </Text>
         ) : null}
+        {isStacked && secondaryContent}
       </View>
-      {value !== undefined && (
-        <Text color="secondaryText" hasTabularDigits style={styles.value}>
-          {value}
-        </Text>
-      )}
+      {!isStacked && secondaryContent}
       {trailing}
     </>
   );
@@ -45,7 +62,7 @@ function RowContent({ title, hint, icon, tone, value, trailing }: RowContentProp
 
 interface ListRowProps extends RowContentProps {
   onPress?(): void;
-  /** For screen readers, when `trailing` holds more than `title` and `value` say. */
+  /** For screen readers, when the row shows more than `title` and `value` say. */
   label?: string;
   /** Shows a chevron: the row opens another screen. */
   isLink?: boolean;

@@ -33,13 +33,22 @@ interface ScreenHeaderProps {
   title: string;
   /** With it the header is a compact bar; without it, the large title of a tab. */
   onBack?(): void;
+  /** Lines a large title up with the `ScreenColumn` below it. */
+  isOverColumn?: boolean;
   /** Icon buttons at the end of the header. */
   children?: ReactNode;
 }
 
-export function ScreenHeader({ title, onBack, children }: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({
+  title,
+  onBack,
+  isOverColumn,
+  children,
+}: ScreenHeaderProps): ReactElement {
   return (
-    <View style={[styles.header, !onBack && styles.largeHeader]}>
+    <View
+      style={[styles.header, !onBack && styles.largeHeader, isOverColumn && styles.columnWidth]}
+    >
       {onBack && <IconButton icon="chevron-back" label="Back" onPress={onBack} />}
       <Text
         role="heading"
@@ -64,7 +73,7 @@ export function ScreenColumn({ children }: { children: ReactNode }): ReactElemen
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.scrollContent}
     >
-      <View style={[styles.column, { paddingBottom: bottom }]}>{children}</View>
+      <View style={[styles.columnWidth, styles.column, { paddingBottom: bottom }]}>{children}</View>
     </KeyboardAwareScrollView>
   );
 }
@@ -80,11 +89,9 @@ const styles = StyleSheet.create({
   largeHeader: { paddingLeft: GUTTER },
   title: { flex: 1 },
   scrollContent: { flexGrow: 1 },
+  columnWidth: { width: '100%', maxWidth: MAX_READING_WIDTH, alignSelf: 'center' },
   column: {
     flexGrow: 1,
-    width: '100%',
-    maxWidth: MAX_READING_WIDTH,
-    alignSelf: 'center',
     paddingHorizontal: GUTTER,
     paddingTop: spacing.sm,
     gap: spacing.xl,

@@ -9,7 +9,7 @@ export function getPlaybackErrorText(code: PlaybackErrorCode): ErrorText {
     case 'notFound':
       return { title: 'File missing', hint: getErrorText(code).hint };
     case 'authFailed':
-      return { title: 'Sign-in needed', hint: 'The server no longer accepts the saved password.' };
+      return { title: 'Password needed', hint: 'The server no longer accepts the saved password.' };
     case 'emptyFile':
       return {
         title: 'This file is empty',

@@ -15,7 +15,7 @@ export function BrowseServersScreen({
   const { data: servers } = useServers();
   return (
     <Screen>
-      <ScreenHeader title="Browse" />
+      <ScreenHeader title="Browse" isOverColumn />
       <ScreenColumn>
         {servers?.length === 0 && (
           <EmptyState
@@ -38,7 +38,7 @@ export function BrowseServersScreen({
                 title={server.displayName}
                 label={`${server.displayName}, ${SERVER_STATUS_LABELS[server.status]}`}
                 hint={formatServerAddress(server)}
-                trailing={<StatusLabel status={server.status} />}
+                status={<StatusLabel status={server.status} />}
                 isLink
                 onPress={() => navigation.push('BrowseShares', { serverId: server.id })}
               />

@@ -13,6 +13,7 @@ import { GUTTER, radii, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { Still } from '../shared/artwork/Still';
 import { useDownloadActions } from '../shared/download/useDownloadActions';
+import { rowStyles } from '../shared/items/rowStyles';
 import { DownloadPie } from './DownloadPie';
 
 const THUMBNAIL_HEIGHT = 48;
@@ -50,13 +51,13 @@ export const DownloadRow = memo(function DownloadRow({
   return (
     <View>
       {hasDivider && <Divider inset={textInset} />}
-      <View style={styles.row}>
+      <View style={rowStyles.row}>
         <Touchable
           label={`${name}, ${statusText}`}
           accessibilityHint={isDone ? 'Plays it' : undefined}
           onPress={isDone ? () => navigation.navigate('Player', { video }) : openActions}
           onLongPress={openActions}
-          style={styles.main}
+          style={rowStyles.main}
         >
           <Still
             subject={{ video }}
@@ -66,7 +67,7 @@ export const DownloadRow = memo(function DownloadRow({
           >
             {!isDone && <DownloadPie download={download} side={THUMBNAIL_HEIGHT} />}
           </Still>
-          <View style={styles.text}>
+          <View style={rowStyles.text}>
             <Text variant="label" numberOfLines={subtitle === '' ? 2 : 1}>
               {title}
             </Text>
@@ -117,21 +118,6 @@ export const DownloadRow = memo(function DownloadRow({
 });
 
 const styles = StyleSheet.create({
-  row: {
-    paddingLeft: GUTTER,
-    paddingRight: spacing.sm,
-    flexDirection: 'row',
-    alignItems: 'center',
-  },
-  main: {
-    flex: 1,
-    minHeight: 72,
-    paddingVertical: spacing.sm,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-  },
-  text: { flex: 1 },
   recovery: {
     paddingRight: GUTTER,
     paddingBottom: spacing.md,

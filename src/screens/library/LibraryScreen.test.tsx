@@ -32,6 +32,15 @@ describe('the tabs', () => {
     expect(screen.queryByRole('button', { name: 'Alpha, 1990' })).not.toBeOnTheScreen();
   });
 
+  it.each([
+    ['Show/S01E02.mkv', 'TV'],
+    ['Birthday.mov', 'Home Videos'],
+    ['IMG_1.jpg', 'Photos'],
+  ])('open a library of only %s on %s', async (path, name) => {
+    await renderApp(await createCrawledLibrary([path]));
+    expect(await screen.findByRole('tab', { name, selected: true })).toBeOnTheScreen();
+  });
+
   it('sort by the chosen order', async () => {
     await renderApp(await createCrawledLibrary([ALPHA, BETA]));
     await pressButton('By title');

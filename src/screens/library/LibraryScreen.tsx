@@ -8,6 +8,7 @@ import { LibraryEmptyState } from './LibraryEmptyState';
 import { LibraryHeader } from './LibraryHeader';
 import { SectionGrid } from './SectionGrid';
 import type { LibraryTab } from './sections';
+import { useDefaultTab } from './useDefaultTab';
 
 /** The crawl banner takes over from the spinner, because a crawl can last for minutes. */
 const REFRESH_SPINNER_DURATION_MS = 700;
@@ -30,10 +31,12 @@ function useRefreshProps(): { isRefreshing: boolean; onRefresh(): void } {
 }
 
 export function LibraryScreen(): ReactElement {
-  const [tab, setTab] = useState<LibraryTab>('movies');
+  const [chosenTab, setChosenTab] = useState<LibraryTab>();
+  const defaultTab = useDefaultTab();
+  const tab = chosenTab ?? defaultTab;
   const [filter, setFilter] = useState<LibraryFilter>('all');
   const refreshProps = useRefreshProps();
-  const header = <LibraryHeader tab={tab} onTabChange={setTab} />;
+  const header = <LibraryHeader tab={tab} onTabChange={setChosenTab} />;
   return (
     <Screen>
       <ItemActionsProvider>

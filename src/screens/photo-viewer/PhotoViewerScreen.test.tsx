@@ -10,6 +10,7 @@ import {
   waitForViewerFile,
 } from '../../../test/support/photos/photoScreens';
 import { drawPicture } from '../../../test/support/photos/pictures';
+import { pressTopmostButton } from '../../../test/support/pressTopmostButton';
 import { renderApp } from '../../../test/support/renderApp';
 import type { PlatformAdapters } from '../../platform/adapters';
 
@@ -197,7 +198,7 @@ describe('problems', () => {
     await openViewer('0.jpg');
     await screen.findByRole('heading', { name: 'Server offline' });
     server.isOnline = true;
-    await pressButton('Retry');
+    pressTopmostButton('Retry');
     await waitFor(() => expect(listPageLayers('0.jpg')).toHaveLength(2));
   });
 });

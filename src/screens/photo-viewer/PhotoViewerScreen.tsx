@@ -18,6 +18,7 @@ import { InfoSheet } from './InfoSheet';
 import { Pager } from './Pager';
 import { EmptyPageStatus, ThumbnailOnlyNotice } from './PhotoStatus';
 import { PlayButton } from './PlayButton';
+import { useInfoShiftStyle } from './useInfoShiftStyle';
 import { useSwipeToClose } from './useSwipeToClose';
 import { useViewerPosition } from './useViewerPosition';
 import { ViewerChrome } from './ViewerChrome';
@@ -53,6 +54,7 @@ export function PhotoViewerScreen({
 
   const [isChromeVisible, setIsChromeVisible] = useState(true);
   const [isInfoOpen, setIsInfoOpen] = useState(false);
+  const infoShiftStyle = useInfoShiftStyle(isInfoOpen);
   const toggleChrome = useCallback(() => setIsChromeVisible((isVisible) => !isVisible), []);
   const hideChrome = useCallback(() => setIsChromeVisible(false), []);
   const closeViewer = useCallback(() => navigation.goBack(), [navigation]);
@@ -64,16 +66,18 @@ export function PhotoViewerScreen({
       <StatusBar style="light" hidden={!isChromeVisible} animated />
       <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]} />
       <Animated.View style={[styles.root, pagerStyle]}>
-        <Pager
-          key={windowKey}
-          files={files}
-          index={index}
-          displayedFile={displayedFile}
-          onIndexChange={selectIndex}
-          onTap={toggleChrome}
-          onZoomBegin={hideChrome}
-          onVerticalPull={handleVerticalPull}
-        />
+        <Animated.View style={[styles.root, infoShiftStyle]}>
+          <Pager
+            key={windowKey}
+            files={files}
+            index={index}
+            displayedFile={displayedFile}
+            onIndexChange={selectIndex}
+            onTap={toggleChrome}
+            onZoomBegin={hideChrome}
+            onVerticalPull={handleVerticalPull}
+          />
+        </Animated.View>
       </Animated.View>
       <Animated.View
         pointerEvents="box-none"
@@ -81,7 +85,7 @@ export function PhotoViewerScreen({
       >
         {isVideo ? <PlayButton file={file} /> : <EmptyPageStatus file={displayedFile} />}
         <ViewerChrome
-          isVisible={isChromeVisible}
+          isVisible={isChromeVisible && !isInfoOpen}
           header={
             <>
               <ViewerHeader

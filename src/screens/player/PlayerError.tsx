@@ -44,7 +44,7 @@ function useRemedy(errorCode: PlaybackErrorCode): ErrorAction | null {
   }
 
   if (errorCode === 'authFailed' && server)
-    return { label: 'Sign in again', onPress: () => editServer(server.id) };
+    return { label: 'Sign in', onPress: () => editServer(server.id) };
   if (errorCode === 'notFound') return { label: 'Update library', onPress: updateLibrary };
   const isDamaged = errorCode === 'incomplete' || errorCode === 'cannotDecode';
   return isDamaged && isPastStart

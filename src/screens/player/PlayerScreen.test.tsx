@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { FILM_PATH } from '../../../test/support/fakePlaybackFixture';
 import {
   emitEngineEvent,
@@ -11,6 +11,7 @@ import {
   startPlayer,
   waitForClose,
 } from '../../../test/support/playerScreen';
+import { pressTopmostButton } from '../../../test/support/pressTopmostButton';
 
 beforeEach(() => setScreenReaderEnabled(true));
 
@@ -89,7 +90,8 @@ describe('errors', () => {
 
   it('leads to the sign-in form when the password has changed', async () => {
     await openPlayer(FILM_PATH, (test) => test.server.passwords.clear());
-    fireEvent.press(await screen.findByRole('button', { name: 'Sign in again' }));
+    await screen.findByRole('heading', { name: 'Password needed' });
+    pressTopmostButton('Sign in');
     expect(await screen.findByLabelText('Password')).toBeTruthy();
   });
 });

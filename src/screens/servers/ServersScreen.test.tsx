@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { addCleanup } from '../../../test/support/cleanup';
 import { addServerManually, pressButton } from '../../../test/support/connectFlow';
 import { createTestEnvironment } from '../../../test/support/createTestServices';
 import { renderApp } from '../../../test/support/renderApp';
@@ -12,6 +13,23 @@ it('shows the empty state until a server announces itself', async () => {
   act(() => environment.smb.discovery.announce(environment.server));
 
   expect(screen.getByRole('button', { name: 'Home NAS, nas.local · Available' })).toBeOnTheScreen();
+});
+
+it('offers to search again when the scan has finished with a server', async () => {
+  const environment = createTestEnvironment();
+  await renderApp(environment);
+  await screen.findByRole('button', { name: /^Home NAS/ });
+  jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
+  addCleanup(() => void jest.useRealTimers());
+  // The return to the foreground starts a scan on the fake clock.
+  act(() => environment.adapters.lifecycle.setForeground(false));
+  act(() => environment.adapters.lifecycle.setForeground(true));
+  act(() => jest.advanceTimersByTime(10_000));
+  const discover = jest.spyOn(environment.smb, 'discover');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Search again' }));
+
+  expect(discover).toHaveBeenCalledTimes(1);
 });
 
 it('stops scanning when another screen opens', async () => {

@@ -88,6 +88,9 @@ export function ServersScreen({ navigation }: RootScreenProps<'Servers'>): React
             )}
           </View>
           {servers.map(renderServer)}
+          {status === 'finished' && servers.length > 0 && (
+            <Button label="Search again" variant="plain" isCompact onPress={restartScan} />
+          )}
           {status === 'permissionDenied' && (
             <Card>
               <EmptyState

@@ -23,7 +23,7 @@ export function ServersSection(): ReactElement {
             formatServerAddress(server),
             formatCount(server.shares.filter(({ selected }) => selected).length, 'share'),
           ])}
-          trailing={<StatusLabel status={server.status} />}
+          status={<StatusLabel status={server.status} />}
           isLink
           onPress={() => navigation.navigate('ServerDetail', { serverId: server.id })}
         />

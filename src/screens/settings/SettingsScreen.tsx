@@ -8,7 +8,7 @@ import { Section } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { Screen, ScreenColumn, ScreenHeader } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import { MAX_READING_WIDTH, spacing } from '../../ui/tokens';
+import { spacing } from '../../ui/tokens';
 import { DownloadsSection } from './DownloadsSection';
 import { AppearanceSection, PlaybackSection } from './PreferenceSections';
 import { ServersSection } from './ServersSection';
@@ -19,9 +19,7 @@ export function SettingsScreen(): ReactElement {
   const { data: syncStatus } = useSyncStatus();
   return (
     <Screen>
-      <View style={styles.header}>
-        <ScreenHeader title="Settings" />
-      </View>
+      <ScreenHeader title="Settings" isOverColumn />
       <ScreenColumn>
         <ServersSection />
         <PlaybackSection />
@@ -63,7 +61,4 @@ export function SettingsScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  header: { width: '100%', maxWidth: MAX_READING_WIDTH, alignSelf: 'center' },
-  signature: { alignItems: 'center', gap: spacing.sm },
-});
+const styles = StyleSheet.create({ signature: { alignItems: 'center', gap: spacing.sm } });

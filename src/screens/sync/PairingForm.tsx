@@ -44,7 +44,7 @@ export function PairingForm({ initialAddress }: { initialAddress: string }): Rea
           control={control}
           name="serverUrl"
           label="Sync server address"
-          placeholder="192.168.1.5:8484"
+          placeholder="e.g. 192.168.1.5:8484"
           keyboardType="url"
           returnKeyType="next"
           submitBehavior="submit"

@@ -3,6 +3,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ImageStyle, type StyleProp } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { hashText } from '../../../lib/text/hash';
 import { useColors } from '../../../ui/theme';
 import { durationsMs } from '../../../ui/tokens';
 
@@ -16,10 +17,6 @@ const FALLBACK_GRADIENTS = [
   ['#3C5234', '#141D12'],
   ['#5C3550', '#20121C'],
 ] as const;
-
-function hashText(text: string): number {
-  return [...text].reduce((hash, character) => (hash * 31 + character.charCodeAt(0)) >>> 0, 0);
-}
 
 /** A dark gradient that is always the same for `seed`. It fills its parent. */
 export function FallbackGradient({ seed }: { seed: string }): ReactElement {

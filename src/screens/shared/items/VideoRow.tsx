@@ -1,12 +1,13 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { LibraryVideo } from '../../../lib/library/types';
 import { Text } from '../../../ui/Text';
-import { GUTTER, radii, spacing } from '../../../ui/tokens';
+import { radii } from '../../../ui/tokens';
 import { Still, STILL_HEIGHT_RATIO } from '../artwork/Still';
 import { DownloadButton } from '../download/DownloadButton';
 import { ProgressOverlay, StatusBadge } from './ArtworkOverlays';
 import { ItemTouchable } from './ItemTouchable';
+import { rowStyles } from './rowStyles';
 
 const STILL_WIDTH = 128;
 const COMPACT_STILL_WIDTH = 96;
@@ -33,12 +34,12 @@ export const VideoRow = memo(function VideoRow({
   const { width, fontScale } = useWindowDimensions();
   const stillWidth = width / fontScale < MIN_REGULAR_WIDTH ? COMPACT_STILL_WIDTH : STILL_WIDTH;
   return (
-    <View style={styles.row}>
+    <View style={rowStyles.row}>
       <ItemTouchable
         item={item}
         labels={[overline, title, subtitle]}
         playsOnPress={playsOnPress}
-        style={styles.main}
+        style={rowStyles.main}
       >
         {() => (
           <>
@@ -51,7 +52,7 @@ export const VideoRow = memo(function VideoRow({
               <StatusBadge item={item} />
               <ProgressOverlay item={item} />
             </Still>
-            <View style={styles.text}>
+            <View style={rowStyles.text}>
               {overline !== '' && (
                 <Text variant="caption" color="secondaryText" numberOfLines={1}>
                   {overline}
@@ -72,21 +73,4 @@ export const VideoRow = memo(function VideoRow({
       <DownloadButton video={item.video} variant="plain" />
     </View>
   );
-});
-
-const styles = StyleSheet.create({
-  row: {
-    paddingLeft: GUTTER,
-    paddingRight: spacing.sm,
-    flexDirection: 'row',
-    alignItems: 'center',
-  },
-  main: {
-    flex: 1,
-    paddingVertical: spacing.sm,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-  },
-  text: { flex: 1 },
 });

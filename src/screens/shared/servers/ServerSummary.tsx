@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconTile } from '../../../ui/IconTile';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/tokens';
+import { useHasNarrowRows } from '../../../ui/useHasNarrowRows';
 
 interface ServerSummaryProps {
   name: string;
@@ -11,6 +12,7 @@ interface ServerSummaryProps {
 }
 
 export function ServerSummary({ name, details, children }: ServerSummaryProps): ReactElement {
+  const isStacked = useHasNarrowRows();
   return (
     <View style={styles.row}>
       <IconTile icon="server-outline" tone="accent" size={52} />
@@ -21,8 +23,9 @@ export function ServerSummary({ name, details, children }: ServerSummaryProps): 
         <Text variant="detail" color="secondaryText">
           {details}
         </Text>
+        {isStacked && children}
       </View>
-      {children}
+      {!isStacked && children}
     </View>
   );
 }

@@ -16,16 +16,14 @@ export interface Database extends Queryable {
   close(): Promise<void>;
 }
 
-// A crawl writes most index pages many times. They stay cached (16 MB), and a checkpoint, which
-// flushes to disk, copies each of them once per 8,192 pages of log. Android has no directory for
-// temporary files.
+// A cache of 16 MB holds the index pages that a crawl writes again and again. Statement journals
+// and sorts would otherwise use temporary files.
 const CONNECTION_PRAGMAS = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = NORMAL;
   PRAGMA foreign_keys = ON;
   PRAGMA cache_size = -16000;
   PRAGMA temp_store = MEMORY;
-  PRAGMA wal_autocheckpoint = 8192;
 `;
 
 function createQueryable(executeQuery: SqlDriver['executeQuery']): Queryable {

@@ -14,6 +14,8 @@ import { DEMO_PHOTOS } from './photoCatalogue';
 
 export const LONG_TITLE =
   'A Remarkably Long and Entirely Unabridged Account of the Journey to the Other Side of the Mountain and Back Again';
+export const CJK_TITLE = '夜明けの港と七つの灯台の物語';
+export const RIGHT_TO_LEFT_TITLE = 'رحلة إلى ما وراء الكثبان الحمراء';
 
 const DAY_MS = 86_400_000;
 const LAST_IMPORT_TIME = Date.UTC(2025, 9, 18, 20, 30);
@@ -130,7 +132,7 @@ export function listDemoFiles(): DemoFile[] {
 
 /** Very long, CJK and right-to-left names, for checking layouts. */
 export function listUnusualTitleFiles(): DemoFile[] {
-  const titles = [LONG_TITLE, '夜明けの港と七つの灯台の物語', 'رحلة إلى ما وراء الكثبان الحمراء'];
+  const titles = [LONG_TITLE, CJK_TITLE, RIGHT_TO_LEFT_TITLE];
   return DEMO_MOVIES.slice(0, titles.length).flatMap((clip, index) => {
     const title = titles[index];
     return [

@@ -6,11 +6,14 @@ const LOGIN_ROUTES = ['Servers', 'Connect', 'EditServer'];
 /** Shows the fake server's login above the screens that ask for one. */
 export function showLoginHint(): void {
   const hint = document.createElement('div');
-  hint.textContent = `Preview login for Home NAS: ${TEST_LOGIN.username} / ${TEST_LOGIN.password}`;
-  hint.style.cssText = `position: fixed; top: 0; left: 50%; translate: -50%; z-index: 1; padding: 2px 10px;
-    border-radius: 0 0 8px 8px; background: #27272a; color: #fff; font: 12px system-ui; white-space: nowrap`;
+  hint.textContent = `Preview login: username ${TEST_LOGIN.username}, password ${TEST_LOGIN.password}`;
+  hint.style.cssText =
+    'padding: 8px; background: #ffb454; color: #1a1204; font: 600 13px system-ui; text-align: center';
   hint.hidden = true;
-  document.body.append(hint);
+  // The hint takes its own row, so that it covers nothing.
+  document.body.style.cssText = 'display: flex; flex-direction: column';
+  document.getElementById('root')?.style.setProperty('min-height', '0');
+  document.body.prepend(hint);
 
   function updateVisibility(): void {
     hint.hidden = !LOGIN_ROUTES.includes(navigationRef.getCurrentRoute()?.name ?? '');

@@ -1,4 +1,4 @@
-// Writes docs/screenshots/<step>.jpg for each step of the scene.
+// Writes the pictures in docs/screenshots/. Set PREVIEW_URL to use a running server.
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
@@ -15,14 +15,14 @@ import {
 import { waitUntilSettled } from '../browser/waitUntilSettled';
 
 const DOCS_DIRECTORY = path.join(__dirname, '../../docs/screenshots');
-const IMAGE_WIDTH = 590;
+const SHORT_SIDE = 590;
 const JPEG_QUALITY = 82;
 const MOVIE_TITLE = 'Across the Red Sand';
 
 async function writeScreenshot({ page }: SceneContext, name: string): Promise<void> {
   await waitUntilSettled(page);
   await sharp(await page.screenshot())
-    .resize(IMAGE_WIDTH)
+    .resize(SHORT_SIDE, SHORT_SIDE, { fit: 'outside' })
     .jpeg({ quality: JPEG_QUALITY, mozjpeg: true })
     .toFile(path.join(DOCS_DIRECTORY, `${name}.jpg`));
 }
@@ -36,9 +36,12 @@ async function captureVideos(context: SceneContext): Promise<void> {
   const { showKey } = await app.evaluate(({ findVideo }) => findVideo('Paper Lanterns'));
   await navigate('ShowDetail', { showKey: showKey ?? '' });
   await writeScreenshot(context, 'show');
+}
+
+async function capturePlayer(context: SceneContext): Promise<void> {
+  const { page } = context;
   await openPausedPlayer(context, MOVIE_TITLE);
-  await pressButtons(page, 'Subtitles');
-  await page.getByRole('radio', { name: /English/ }).click();
+  await pressButtons(page, 'Fill screen');
   await scrubTo(page, 0.3);
   await pressButtons(page, 'Set loop start');
   await scrubTo(page, 0.5);
@@ -69,13 +72,22 @@ async function capturePhotos(context: SceneContext): Promise<void> {
   await writeScreenshot(context, 'photo-info');
 }
 
-mkdirSync(DOCS_DIRECTORY, { recursive: true });
-void runScenes(
-  'docs',
-  [
-    { name: 'docs-videos', hasProgress: true, run: captureVideos },
-    { name: 'docs-downloads', hasProgress: true, run: captureSearchAndDownloads },
-    { name: 'docs-photos', run: capturePhotos },
-  ],
-  { viewport: 'phone', appearance: 'dark', textScale: 1 },
-);
+async function writeDocScreenshots(): Promise<void> {
+  const variant = { appearance: 'dark', textScale: 1 } as const;
+  mkdirSync(DOCS_DIRECTORY, { recursive: true });
+  await runScenes(
+    'docs',
+    [
+      { name: 'docs-videos', hasProgress: true, run: captureVideos },
+      { name: 'docs-downloads', hasProgress: true, run: captureSearchAndDownloads },
+      { name: 'docs-photos', run: capturePhotos },
+    ],
+    { ...variant, viewport: 'phone' },
+  );
+  await runScenes('docs', [{ name: 'docs-player', run: capturePlayer }], {
+    ...variant,
+    viewport: 'landscape',
+  });
+}
+
+void writeDocScreenshots();

@@ -17,6 +17,8 @@ export interface OverlayProps {
   onClose(): void;
   /** It has left the screen. iOS cannot present another modal any earlier. */
   onDismissed?(): void;
+  /** Leaves what is behind it undimmed. */
+  isScrimHidden?: boolean;
 }
 
 interface OverlayContentProps extends OverlayProps {
@@ -35,6 +37,7 @@ export function Overlay({
   isOpen,
   onClose,
   onDismissed,
+  isScrimHidden,
   alignment,
   children,
 }: OverlayContentProps): ReactElement | null {
@@ -72,7 +75,9 @@ export function Overlay({
       onDismiss={() => setPhase((current) => (current === 'dismissing' ? 'dismissed' : current))}
     >
       <GestureHandlerRootView style={styles.root}>
-        <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]} />
+        {!isScrimHidden && (
+          <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]} />
+        )}
         <KeyboardAvoidingView behavior="padding" style={styles.root}>
           <View style={[styles.root, { justifyContent: alignment }]}>
             <Pressable

@@ -79,6 +79,7 @@ const useStyles = createStylesHook((colors) => ({
   segment: {
     flexGrow: 1,
     flexShrink: 1,
+    minWidth: TOUCH_TARGET_SIZE,
     paddingHorizontal: spacing.sm,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,4 +1,4 @@
-import { LONG_TITLE } from '../../demo/listDemoFiles';
+import { CJK_TITLE, LONG_TITLE, RIGHT_TO_LEFT_TITLE } from '../../demo/listDemoFiles';
 import type { Scene, SceneContext } from '../scene';
 import { completeTitles, holdTitles, pressButtons } from '../steps';
 
@@ -87,11 +87,7 @@ export const scenes: Scene[] = [
     hasUnusualTitles: true,
     async run(context) {
       await context.navigate('Tabs', { screen: 'Downloads' });
-      await holdTitles(context, [
-        LONG_TITLE,
-        '夜明けの港と七つの灯台の物語',
-        'رحلة إلى ما وراء الكثبان الحمراء',
-      ]);
+      await holdTitles(context, [LONG_TITLE, CJK_TITLE, RIGHT_TO_LEFT_TITLE]);
     },
   },
 ];

@@ -1,5 +1,5 @@
 import type { Page } from 'playwright-core';
-import { LONG_TITLE } from '../../demo/listDemoFiles';
+import { CJK_TITLE, LONG_TITLE, RIGHT_TO_LEFT_TITLE } from '../../demo/listDemoFiles';
 import type { Scene, SceneContext } from '../scene';
 import { openPausedPlayer, openPlayer, pressButtons, scrubTo } from '../steps';
 
@@ -147,6 +147,17 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'titles',
+    hasUnusualTitles: true,
+    async run(context) {
+      await openPausedPlayer(context, CJK_TITLE);
+      await context.capture('cjk');
+      await pressButtons(context.page, 'Close player');
+      await openPausedPlayer(context, RIGHT_TO_LEFT_TITLE);
+      await context.capture('right-to-left');
+    },
+  },
+  {
     name: 'error',
     hasProgress: true,
     async run(context) {
@@ -168,7 +179,7 @@ export const scenes: Scene[] = [
 
       await app.evaluate(({ share }, filePath) => share.remove(filePath), path);
       await pressButtons(page, 'Retry');
-      await captureError(context, 'File missing', 'missing');
+      await captureError(context, 'Not found on the server', 'missing');
 
       await app.evaluate(({ server }) => server.passwords.clear());
       await pressButtons(page, 'Retry');

@@ -6,8 +6,6 @@ export function getPlaybackErrorText(code: PlaybackErrorCode): ErrorText {
   switch (code) {
     case 'unreachable':
       return { title: 'Server offline', hint: getErrorText(code).hint };
-    case 'notFound':
-      return { title: 'File missing', hint: getErrorText(code).hint };
     case 'authFailed':
       return { title: 'Password needed', hint: 'The server no longer accepts the saved password.' };
     case 'emptyFile':

@@ -33,6 +33,7 @@ export function InfoSheet({ file, isOpen, onClose }: InfoSheetProps): ReactEleme
     <Sheet
       isOpen={isOpen}
       onClose={onClose}
+      isScrimHidden
       title={formatPhotoDate(photoTime, 'd MMMM yyyy')}
       subtitle={`${metadata?.takenAt ? 'Taken' : 'Modified'} on ${formatPhotoDate(photoTime, 'EEEE')} at ${formatPhotoClock(photoTime)}`}
     >

@@ -5,7 +5,7 @@ import { usePlaybackSession, usePlayerState } from '../../state/player';
 import { haptics } from '../../ui/haptics';
 import { Text } from '../../ui/Text';
 import { createStylesHook } from '../../ui/theme';
-import { radii, spacing, TOUCH_TARGET_SIZE } from '../../ui/tokens';
+import { radii, TOUCH_TARGET_SIZE } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { overlayStyles } from './playerLayout';
 
@@ -44,7 +44,7 @@ const useStyles = createStylesHook((colors) => ({
   target: { width: TOUCH_TARGET_SIZE, height: TOUCH_TARGET_SIZE },
   badge: {
     width: 36,
-    paddingLeft: spacing.xs,
+    alignItems: 'center',
     borderRadius: radii.sm - 2,
     borderWidth: 1.5,
     paddingVertical: 1,

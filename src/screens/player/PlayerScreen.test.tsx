@@ -79,7 +79,7 @@ describe('errors', () => {
 
   it('offers to update the library for a missing file', async () => {
     const { app } = await openPlayer(FILM_PATH, (test) => test.share.remove(FILM_PATH));
-    await screen.findByRole('heading', { name: 'File missing' });
+    await screen.findByRole('heading', { name: 'Not found on the server' });
 
     pressControl('Update library');
 

@@ -59,7 +59,7 @@ export function useDownloadActions(video: Video | null): SheetAction[] {
     case 'paused':
       return [{ label: 'Resume', icon: 'arrow-down', onPress: resumeDownload }, prioritize, cancel];
     case 'waitingForServer':
-      return [{ label: 'Try now', icon: 'refresh', onPress: resumeDownload }, pause, cancel];
+      return [{ label: 'Retry', icon: 'refresh', onPress: resumeDownload }, pause, cancel];
     case 'waitingForWifi': {
       const onPress = (): void => updatePreferences({ downloadsOnWifiOnly: false });
       return [

@@ -19,9 +19,11 @@ const MONTH_NAMES = [
 /** Each pattern with the group numbers of its year, month and day. */
 const DATE_FORMATS: [RegExp, number[]][] = [
   [pattern`\b(${YEAR})${SEPARATOR}?([01]\d)${SEPARATOR}?([0-3]\d)\b`, [1, 2, 3]],
+  [pattern`\b(${YEAR})-([01]?\d)-([0-3]?\d)\b`, [1, 2, 3]],
   [pattern`\b(${YEAR})\.(1[3-9]|[23]\d)\.([01]\d)\b`, [1, 3, 2]],
   [pattern`\b([0-3]\d)${SEPARATOR}(0\d|1[0-2])${SEPARATOR}(${YEAR})\b`, [3, 2, 1]],
   [pattern`\b([01]\d)${SEPARATOR}([1-3]\d)${SEPARATOR}(${YEAR})\b`, [3, 1, 2]],
+  [pattern`\b([0-3]?\d)-([01]?\d)-(${YEAR})\b`, [3, 2, 1]],
   [
     pattern`\b([0-3]?\d)(?:st|nd|rd|th)?[\s.](${MONTH_NAMES.join('|')})[a-z]*[\s.](${YEAR})\b`,
     [3, 2, 1],

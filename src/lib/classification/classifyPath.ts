@@ -7,7 +7,7 @@ import type { Classification, LibraryKind } from './types';
 import type { VideoFile } from './videoFile';
 
 /** Increment when a rule changes, so that the next crawl classifies unchanged files again. */
-export const CLASSIFIER_VERSION = 1;
+export const CLASSIFIER_VERSION = 2;
 
 const RIP_CONTAINER_PATTERN = /\.(?:mkv|ogm|divx|rmvb|m2ts)$/i;
 

@@ -7,6 +7,7 @@ const getKey = (path) =>
 
 it.each([
   ['Amélie (2001).mkv', 'Films/amelie.2001.2160p.BluRay.mp4'],
+  ['Show S01E01 - The Interview.mkv', 'Show.S01E01.720p.mkv'],
   ['Salt & Fog (1999).mkv', 'Salt.and.Fog.1999.720p.mkv'],
   ['Cold Front (1995) CD1.avi', 'Cold Front (1995) - part 1.mkv'],
   ['Cold Front (1995)/movie.mkv', 'Cold.Front.1995.BluRay-GRP/a8f3c91b7e2d.mkv'],
@@ -32,6 +33,11 @@ it.each([
   ['Family/Anna/Birthday (2019).mp4', 'Family/Ben/Birthday (2019).mp4'],
   ['TV/Fog/Season 1/Pilot - S01E01.mkv', 'TV/Rain/Season 1/Pilot - S01E01.mkv'],
   ['TV/Show/Water/Show - 01.mkv', 'TV/Show/Earth/Show - 01.mkv'],
+  ['Show/UK/Show S01E01.mkv', 'Show/US/Show S01E01.mkv'],
+  ['Fog/Classic/Season 1/01.mkv', 'Rain/Classic/Season 1/01.mkv'],
+  ['Show S01E01.mkv', 'Show S01E01 Behind the Scenes.mkv'],
+  ['Movies/Thaw (1999)/Thaw_t00.mkv', 'Movies/Thaw (1999)/Thaw_t01.mkv'],
+  ['Show/Season 1/07a - Fog.mkv', 'Show/Season 1/07b - Rain.mkv'],
   ['Show S01E01a.mkv', 'Show S01E01b.mkv'],
   ['Show S01E01.mkv', 'Show S01E01-E02.mkv'],
   ['[Subs] Show - 05 [720p].mkv', '[Subs] Show - 05.5 [720p].mkv'],

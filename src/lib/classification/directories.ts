@@ -8,12 +8,12 @@ import {
   LIBRARY_PATTERNS,
   MOVIE_GENRE_PATTERN,
   PERSONAL_PATTERN,
+  SHOW_VARIANT_PATTERNS,
   TRANSPARENT_PATTERN,
 } from './directoryNames';
 import {
-  CROSS_PATTERNS,
+  EPISODE_DIRECTORY_PATTERNS,
   findEpisodeMarker,
-  SEASON_AND_EPISODE_PATTERNS,
   type EpisodeMarker,
 } from './episodeMarkers';
 import { parseName, type Name } from './names';
@@ -43,8 +43,6 @@ export interface DirectoryContext {
   disc: number | null;
   isExtras: boolean;
 }
-
-const EPISODE_DIRECTORY_PATTERNS = [...SEASON_AND_EPISODE_PATTERNS, ...CROSS_PATTERNS];
 
 function createContext({
   library,
@@ -98,7 +96,10 @@ function parseSeasonDirectory(text: string, parent: DirectoryContext): Directory
   if (parent.library === 'movies' && /\d{4}/.test(text) && !/s\d\d/i.test(text)) return null;
   if (episodeMarker?.prefix === '' && parent.season === null && /^\d+x/i.test(text)) return null;
 
-  const named = parseShowTitle(marker.prefix);
+  const titleText = findSeasonMarker(marker.prefix)?.prefix ?? marker.prefix;
+  // The number in "03 - Season 3" only sorts the directory.
+  const isSortPrefix = /^\d+[\s.-]*$/.test(titleText) && parseInt(titleText, 10) === marker.season;
+  const named = parseShowTitle(isSortPrefix && parent.show !== null ? '' : titleText);
   const parentShow = parent.isSeasonGuessed
     ? { title: String(parent.season), year: null }
     : parent.show;
@@ -142,6 +143,10 @@ function extendContext(
     return { ...parent, season: Number(text), isSeasonGuessed: true };
   }
   if (parent.season !== null && !parent.isSeasonGuessed) return parent;
+  if (parent.show !== null && SHOW_VARIANT_PATTERNS.some((candidate) => candidate.test(text))) {
+    const show = { ...parent.show, title: `${parent.show.title} (${text})` };
+    return { ...createContext(parent), show, isNested: parent.isNested };
+  }
   return {
     ...createContext(parent),
     show: parseShowTitle(text),

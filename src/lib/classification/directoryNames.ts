@@ -48,10 +48,16 @@ export const TRANSPARENT_PATTERN = pattern`^(?:
   video\sts | bdmv | stream | episodes | \d{3,4}p | (?=(?:[a-z-]*\d){5})[\da-z]{16,} | [\da-z]{8}(?:-[\da-z]{6,12}){3,}
 )$`;
 
+/** Directories that name one of several shows with the title of the directory above. "Us" is a title. */
+export const SHOW_VARIANT_PATTERNS = [
+  /^(?:UK|USA?|AU|NZ|CA)$/,
+  pattern`^(?:the\s)?(?:classic|original|modern|revival|reboot|remake|british|american|australian?)(?:\sseries)?$`,
+];
+
 /** Directories of several movies. */
 export const COLLECTION_PATTERN = pattern`\b(?:collection|trilogy|saga|box\s?set|best\sof|top\s\d+|movies|films)\b | \d{4}\s?-\s?\d{4}\b`;
 
-export const DISC_PATTERN = pattern`^(?:cd|dvd|dis[ck]|part|vol(?:ume)?|book|arc)${SEPARATOR}*(\d{1,2})$`;
+export const DISC_PATTERN = pattern`^(?:cd|dvd|dis[ck]|part|vol(?:ume)?|book|arc)${SEPARATOR}*(\d{1,2})(?:$|(?<=^(?:book|arc)\s\d+)\s-\s)`;
 
 export const EXTRAS_PATTERN = pattern`^(?:
   extras? | bonus(?:\s(?:features|disc))? | special\sfeatures | featurettes? | trailers? | samples? |

@@ -15,8 +15,15 @@ import type { Classification, TitleAndYear } from './types';
 import { createClassification, isInShow, type VideoFile } from './videoFile';
 
 const UNKNOWN_SHOW_TITLE = 'Unknown Show';
-/** An air date or an absolute number between the show's title and the season and episode. */
-const SECOND_NUMBER_PATTERN = pattern`(?:${SEPARATOR}${YEAR}${SEPARATOR}\d\d${SEPARATOR}\d\d\b.* | (?:\s-\s\d{2,4}(?:-\d+)?|\s\d{2,4}-\d{2,4})[\s([-]*)$`;
+/** An absolute number between the show's title and the season and episode. */
+const SECOND_NUMBER_PATTERN = pattern`(?:\s-\s\d{2,4}(?:-\d+)?|\s(?!${YEAR})\d{2,4}-\d{2,4})[\s([-]*$`;
+/** An air date, or the `Ep` of `Ep 2x03`, between the show's title and the marker. */
+const TITLE_SUFFIX_PATTERN = pattern`${SEPARATOR}(?:${YEAR}${SEPARATOR}?[01]\d${SEPARATOR}?[0-3]\d\b.* | ep(?:isode)?[\s.]+)$`;
+/** A bonus feature that repeats the number of its episode. */
+const BONUS_LABEL_PATTERN = pattern`\b(?:
+  behind[\s.-]?the[\s.-]?scenes | making[\s.-]of | deleted[\s.-]scenes? | commentary | featurettes? | bloopers | outtakes |
+  gag[\s.-]reel | bonus | extras | recap | preview | promo | inside[\s.]the[\s.]episode | cast[\s.]interviews?
+)\b`;
 /** `S01E01a` and `05.5` are videos of their own beside `S01E01` and `05`. */
 const SUBDIVISION_PATTERN = /^(?:[a-d]|\.\d)(?![\da-z])/i;
 const EPISODE_YEAR_PATTERN = pattern`^[\s.]\(?(${YEAR})(?:[.)]|\s\d|$)`;
@@ -45,7 +52,7 @@ function resolveShow(named: TitleAndYear, { show, season }: DirectoryContext): T
     };
   }
   if (key === `${directoryKey}${show.year}` || `${key}${named.year}` === directoryKey) return show;
-  const isQualified = directoryKey.startsWith(key) && /\(\w+\)$/.test(show.title);
+  const isQualified = directoryKey.startsWith(key) && /\([\w ]+\)$/.test(show.title);
   const isShortened =
     season !== null && (directoryKey.startsWith(key) || isAbbreviation(named.title, directoryKey));
   return isQualified || isShortened ? show : named;
@@ -62,13 +69,20 @@ function parsePrefix({ prefix, season }: EpisodeMarker): {
     !seasonMarker ||
     (seasonMarker.prefix === '' && season !== null && season !== seasonMarker.season)
   ) {
+    const title = prefix.replace(TITLE_SUFFIX_PATTERN, '');
     return {
-      show: parseShowTitle(season === null ? prefix : prefix.replace(SECOND_NUMBER_PATTERN, '')),
+      show: parseShowTitle(season === null ? title : title.replace(SECOND_NUMBER_PATTERN, '')),
       season,
     };
   }
   // The year after a season is that of the season, which must not split the show.
   return { show: parseShowTitle(seasonMarker.prefix), season: season ?? seasonMarker.season };
+}
+
+/** Reads the season of `Title Episode 2 Season 1`. */
+function findTrailingSeason({ suffix }: EpisodeMarker): number | null {
+  const seasonMarker = findSeasonMarker(suffix);
+  return seasonMarker && /^[\s.,]*$/.test(seasonMarker.prefix) ? seasonMarker.season : null;
 }
 
 /** In `TV/Show/Season 1/The Storm - S01E02`, the text before the marker titles the episode. */
@@ -95,7 +109,7 @@ export function describeEpisode(file: VideoFile, foundMarker: EpisodeMarker): Cl
     parsed.season === null &&
     directory.season === null;
   const show = isTitleLast ? parseShowTitle(marker.suffix) : resolveShow(parsed.show, directory);
-  const season = parsed.season ?? directory.season;
+  const season = parsed.season ?? directory.season ?? findTrailingSeason(marker);
   const { episode, endEpisode } =
     season === null || marker.season !== null ? marker : splitSeasonFromEpisode(marker, season);
   // Each disc, each kind of special and each story arc can count from 1.
@@ -108,6 +122,10 @@ export function describeEpisode(file: VideoFile, foundMarker: EpisodeMarker): Cl
     marker.season === null &&
     marker.airDate === null &&
     (directory.disc !== null || season === 0 || isArc);
+  const episodeTitle = isTitleLast ? null : parseEpisodeTitle(marker.suffix);
+  // The number of a special, and the key of a dated episode, already identify a bonus feature.
+  const isBonus =
+    season !== 0 && marker.airDate === null && BONUS_LABEL_PATTERN.test(episodeTitle ?? '');
   return createClassification({
     type: 'episode',
     title: show.title || UNKNOWN_SHOW_TITLE,
@@ -115,7 +133,7 @@ export function describeEpisode(file: VideoFile, foundMarker: EpisodeMarker): Cl
     season,
     episode,
     endEpisode,
-    episodeTitle: isTitleLast ? null : parseEpisodeTitle(marker.suffix),
+    episodeTitle,
     episodeYear: Number(EPISODE_YEAR_PATTERN.exec(marker.suffix)?.[1]) || null,
     airDate: marker.airDate,
     part: findPart(marker.suffix),
@@ -123,6 +141,7 @@ export function describeEpisode(file: VideoFile, foundMarker: EpisodeMarker): Cl
       show.title === '' ||
       episode === 0 ||
       isNumberedLocally ||
+      isBonus ||
       SUBDIVISION_PATTERN.test(marker.suffix),
   });
 }

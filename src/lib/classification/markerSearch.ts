@@ -1,4 +1,5 @@
 import {
+  AFTER_SHOW_TITLE_PATTERNS,
   BARE_NUMBER_PATTERNS,
   COMPACT_NUMBER_PATTERNS,
   CROSS_PATTERNS,
@@ -7,11 +8,12 @@ import {
   LABELLED_NUMBER_PATTERNS,
   LEADING_NUMBER_PATTERNS,
   LEADING_SEASON_PATTERNS,
+  MINISERIES_PATTERNS,
   PADDED_NUMBER_PATTERNS,
+  REPEATED_SEASON_PATTERNS,
   SEASON_AND_EPISODE_PATTERNS,
   SINGLE_DIGIT_PATTERNS,
   splitSeasonFromEpisode,
-  YEAR_LIKE_NUMBER_PATTERNS,
   type EpisodeMarker,
 } from './episodeMarkers';
 import { findAirDateMarker } from './airDates';
@@ -26,6 +28,9 @@ const YEAR_PATTERN = pattern`\b${YEAR}\b`;
 
 /** `Film.1995.1of2`. */
 const MOVIE_PART_PATTERN = pattern`${YEAR}\W+\d\s?of\s?\d\b`;
+
+/** The distance of a relay race, such as `4x50` and `4x100m`, or the aspect ratio of an export. */
+const MEASUREMENT_PATTERN = pattern`\b(?:4\s?[x×]\s?(?:50|[1248]00) | \d\d?[x×]\d{2,3}m | (?:16|21)[x×]9 | 4[x×][35])\b`;
 
 const AFTER_TITLE_PATTERNS = [...DASHED_NUMBER_PATTERNS, ...BARE_NUMBER_PATTERNS];
 const NUMBER_FIRST_PATTERNS = [
@@ -64,7 +69,13 @@ export function findCrossMarker(file: VideoFile): EpisodeMarker | null {
   const isDimension =
     /\b[2-9][x×]\d\b/i.test(file.name.text) &&
     (marker.season === marker.episode || !canBeLooseEpisode(file));
-  return isTitle || isDimension ? null : marker;
+  const isMeasurement =
+    !file.isRipContainer &&
+    !hasSourceTag(file.name.text) &&
+    (MEASUREMENT_PATTERN.test(file.name.text) ||
+      /[a-z]$/i.test(marker.prefix) ||
+      (file.directory.isPersonal && !/[x×]0\d/i.test(file.name.text)));
+  return isTitle || isDimension || isMeasurement ? null : marker;
 }
 
 /** The directory of a release names its episode, while a pack names a range of other files. */
@@ -89,9 +100,15 @@ export function findAirDate(file: VideoFile): EpisodeMarker | null {
   if (!marker || isInShow(file)) return marker;
   const isRelease =
     hasSourceTag(name.text) || file.isRipContainer || findBracketedYear(marker.prefix) !== null;
-  return marker.prefix !== '' && (isRelease || (name.hasTags && !name.text.includes(' ')))
-    ? marker
-    : null;
+  if (marker.prefix === '') return hasBroadcastTag(name.text) ? marker : null;
+  return isRelease || (name.hasTags && !name.text.includes(' ')) ? marker : null;
+}
+
+/** With a year, `Title Part 2` is a movie that was recorded from television. */
+export function findMiniseriesPart(file: VideoFile): EpisodeMarker | null {
+  const { text } = file.name;
+  if (!hasBroadcastTag(text) || !canBeLooseEpisode(file) || YEAR_PATTERN.test(text)) return null;
+  return findEpisodeMarker(getTextBeforeTags(file), MINISERIES_PATTERNS);
 }
 
 /** Skips the show's title where the name repeats it, because the title can contain a number. */
@@ -105,18 +122,22 @@ function findBareNumber(file: VideoFile): EpisodeMarker | null {
       : 0;
   const isNumberFirst = (show !== null || season !== null) && !file.name.isFansub;
 
-  const marker = findEpisodeMarker(
-    text.slice(offset),
-    isNumberFirst ? NUMBER_FIRST_PATTERNS : TITLE_FIRST_PATTERNS,
-  );
+  const remainder = text.slice(offset);
+  const marker =
+    findEpisodeMarker(remainder, isNumberFirst ? NUMBER_FIRST_PATTERNS : TITLE_FIRST_PATTERNS) ??
+    (offset > 0 && season !== null
+      ? findEpisodeMarker(remainder, AFTER_SHOW_TITLE_PATTERNS)
+      : null);
   return marker && { ...marker, prefix: text.slice(0, offset) + marker.prefix };
 }
 
 export function findNumberInSeason(file: VideoFile): EpisodeMarker | null {
   const { season } = file.directory;
   if (season === null || !isInShow(file)) return null;
-  const yearLikeMarker = findEpisodeMarker(getTextBeforeTags(file), YEAR_LIKE_NUMBER_PATTERNS);
-  if (yearLikeMarker?.season === season) return yearLikeMarker;
+  const seasonMarker = findEpisodeMarker(getTextBeforeTags(file), REPEATED_SEASON_PATTERNS);
+  // In Season 4, "04-05" is two episodes.
+  const isRange = seasonMarker?.episode === season + 1 && file.name.text.includes(`0${season}-`);
+  if (seasonMarker?.season === season && !isRange) return seasonMarker;
   const marker =
     findBareNumber(file) ?? findEpisodeMarker(getTextBeforeTags(file), SINGLE_DIGIT_PATTERNS);
   if (marker?.prefix === '' && marker.season !== null && marker.season !== season) {
@@ -184,6 +205,8 @@ export function findAbsoluteNumber(file: VideoFile): EpisodeMarker | null {
 
   if (!marker || (YEAR_PATTERN.test(marker.suffix) && !acceptsYear)) return null;
   // Without a show to be the first episode of, "300" and "12 Angry Men" are titles.
-  const isTitle = marker.prefix === '' && library !== 'tv' && !/^0\d/.test(text);
+  const isNumberedFansub = name.isFansub && name.hasTags && /^\d+\s-\s/.test(text);
+  const isTitle =
+    marker.prefix === '' && library !== 'tv' && !/^0\d/.test(text) && !isNumberedFansub;
   return isTitle ? null : marker;
 }

@@ -1,7 +1,13 @@
 import { findPart, splitTrailingPart } from './parts';
 import { pattern } from './patterns';
 import { findTagIndex, hasEditionOrLanguageTag, hasSourceTag } from './releaseTags';
-import { cleanTitle, createTitleKey, findBracketedYear, parseMovieTitle } from './titles';
+import {
+  cleanTitle,
+  createTitleKey,
+  DISC_TITLE_SUFFIX_PATTERN,
+  findBracketedYear,
+  parseMovieTitle,
+} from './titles';
 import type { Classification } from './types';
 import { createClassification, type VideoFile } from './videoFile';
 
@@ -41,7 +47,8 @@ function describeMovieByDirectory(
 ): Classification {
   const { text } = name;
   const isNamedAfterMovie =
-    isSameTitle(fileTitle, movie.title) || isSameTitle(text.slice(0, name.tagIndex), movie.title);
+    !DISC_TITLE_SUFFIX_PATTERN.test(text) &&
+    (isSameTitle(fileTitle, movie.title) || isSameTitle(text.slice(0, name.tagIndex), movie.title));
   const isOnlyVideo =
     directory.movie?.isRelease === true &&
     !DISC_STREAM_PATTERN.test(text) &&

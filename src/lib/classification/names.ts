@@ -8,18 +8,23 @@ export interface Name {
   /** The index of the first technical tag in `text`, or its length. */
   tagIndex: number;
   hasTags: boolean;
-  /** Whether it has the `[Group]` prefix or the checksum of a fansub release. */
+  /** Whether it has the `[Group]` prefix, the checksum or the `445 VOSTFR` of a fansub release. */
   isFansub: boolean;
 }
 
 const DOMAIN = fragment`(?:www[\s.][\w-]+(?:[\s.][a-z]{2,6}){1,2} | [\w-]+\.(?:com|org|net))`;
-const WEBSITE_PREFIX_PATTERN = pattern`^(?: [[({]\s*${DOMAIN}\s*[\])}][\s.-]* | ${DOMAIN}\s+-+\s+ )`;
-const GROUP_PREFIX_PATTERN = pattern`^(?:\[(?!${YEAR}\]|s?\d\d?[ex]\d)[^\]]*\][\s.★-]*)+`;
+const WEBSITE_PREFIX_PATTERN = pattern`^(?: [[({]\s*${DOMAIN}\s*[\])}][\s.-]* | ${DOMAIN}\s+-+\s+ | www\.[\w-]+\.(?:com|org|net)[\s.] )`;
+const GROUP_PREFIX_PATTERN = pattern`^(?!\[${YEAR}\])(?:\[(?!s?\d\d?[ex]\d|\d\d?\.\d\d\])[^\]]*\][\s.★-]*)+`;
+/** `(Group) Title - 05 (A1B2C3D4)`. Without the checksum, the parentheses can be part of a title. */
+const PARENTHESIZED_GROUP_PATTERN = /^\(([^()]+)\)(?=.*[[(][\dA-F]{8}[\])])/;
+/** `FR - Title`, as recordings of IPTV catalogues are named. */
+const LANGUAGE_PREFIX_PATTERN = /^(?:ENG?|FRE?|DE|GER|ITA|SPA|RUS|NL)\s-\s(?=[A-Z][a-z])/;
 /** The Chinese or Japanese title that a release puts before the English one. */
 const CJK_TITLE_PREFIX_PATTERN =
-  /^[\u3040-\u30ff\u4e00-\u9fff]+\d?\.(?=[A-Z][a-z]+\.)(?!Season|Ep|Part|Vol|Blu)/;
+  /^[\u3040-\u30ff\u4e00-\u9fff]+\d?[\s.](?=[A-Z][a-z]+\.)(?!Season|Ep|Part|Vol|Blu)/;
 const BRACKETED_FIELD_PATTERN = /\[([^\]]*)\]/g;
 const CHECKSUM_PATTERN = /[[(][\dA-F]{8}[\])]/i;
+const SUBTITLED_NUMBER_PATTERN = /\s(?:0\d|\d{3})\svost(?:fr|a)?\b/i;
 const NON_ASCII_PATTERN = /[^\x20-\x7e]/;
 
 /** Reads a numeral from 1 to 99. */
@@ -48,7 +53,7 @@ function normalizePunctuation(text: string): string {
 
 function isTitleField(field: string): boolean {
   return (
-    !/^\d{4}$/.test(field) &&
+    !/^(?:\d{4}|ch[st]|big5|gb)$/i.test(field) &&
     findTagIndex(field) === field.length &&
     !hasEditionOrLanguageTag(field)
   );
@@ -67,11 +72,13 @@ function unwrapBracketedFields(prefix: string): string {
 }
 
 export function parseName(rawName: string): Name {
-  const separatorPattern = /^[^\s.]+\+[^\s.]+\+\w/.test(rawName) ? /[_+]/g : /_/g;
+  const separatorPattern = /^[^\s.]+\+[^\s.]+\+\w/.test(rawName) ? /[_+]/g : /_|%20/g;
   const fullText = normalizePunctuation(rawName)
     .replace(separatorPattern, ' ')
     .trim()
     .replace(WEBSITE_PREFIX_PATTERN, '')
+    .replace(LANGUAGE_PREFIX_PATTERN, '')
+    .replace(PARENTHESIZED_GROUP_PATTERN, '[$1]')
     .replace(CJK_TITLE_PREFIX_PATTERN, '');
   const prefix = GROUP_PREFIX_PATTERN.exec(fullText)?.[0] ?? '';
   const remainder = fullText.slice(prefix.length);
@@ -83,6 +90,6 @@ export function parseName(rawName: string): Name {
     text,
     tagIndex,
     hasTags: tagIndex < text.length,
-    isFansub: prefix !== '' || CHECKSUM_PATTERN.test(text),
+    isFansub: prefix !== '' || CHECKSUM_PATTERN.test(text) || SUBTITLED_NUMBER_PATTERN.test(text),
   };
 }

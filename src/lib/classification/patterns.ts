@@ -19,5 +19,5 @@ export const SEASON_WORD = fragment`(?:
 
 export const EPISODE_WORD = fragment`(?:
   [eé]pis[oó]d(?:e|io|ul)?s? | eps? | folge | aflevering | afl | avsnitt | afsnit | odcinek | jakso |
-  cap[ií]tulo | cap | puntata | b[oö]l[uü]m | seri[jy]a | серия | эпизод
+  cap[ií]tulo | cap | puntata | b[oö]l[uü]m | seri[jy]?a | серия | эпизод
 )`;

@@ -18,7 +18,7 @@ const FORMAT_TAG = fragment`
 
 /** Tags that are also words, so they count only at the end of a title or after its year. */
 const AMBIGUOUS_TAG = fragment`
-  (?:extended|unrated|uncut|theatrical|ultimate|special|collector'?s|limited|criterion|imax|deluxe)
+  (?:extended|unrated|uncut|theatrical|ultimate|special|collector'?s|limited|criterion|imax|deluxe|international)
     [\s.](?:edition|cut|version|collection) |
   director'?s[\s.]cut | extended | unrated | uncut | remastered | theatrical | imax | proper | repack | rerip |
   internal | limited | multi | dubbed | subbed | 3d | 4k | hd | dvd | bd | ws | dl | vff? | vost | ita | eng | rus | dc | pal
@@ -35,10 +35,18 @@ const AMBIGUOUS_TAG_PATTERN = pattern`\b(?:${AMBIGUOUS_TAG}|${LANGUAGE_TAG})\b`;
 const TRAILING_TAG_PATTERN = pattern`[\s.-](?:${AMBIGUOUS_TAG})[\s.-]*$`;
 const TRAILING_TAG_OR_LANGUAGE_PATTERN = pattern`(?:^|[\s.-])(?:${AMBIGUOUS_TAG}|${LANGUAGE_TAG}|web)[\s.-]*$`;
 
+/** Editions that also name home videos, so they count only between a title and its year. */
+const EDITION_BEFORE_YEAR_PATTERN = pattern`[\s.-](?:the[\s.]final[\s.]cut | \d+th[\s.]anniversary[\s.]edition)[\s.-]*$`;
+/** `(Unrated)` and `(Director's Cut)`. */
+const PARENTHESIZED_TAG_PATTERN = new RegExp(pattern`\((?:${AMBIGUOUS_TAG})\)`, 'gi');
+/** A tag between the title of a show and its season, in the letter case that releases use. */
+const TAG_BEFORE_SEASON_PATTERN =
+  /(?<=[a-z\d])(?:\.(?:FRENCH|GERMAN|German\.DL|iTALiAN|MULTi|REPACK|PROPER|iNTERNAL))+\.?$/;
+
 /** Tags in capitals, but words of the title when they are written like this. */
 const TITLE_ENDING_PATTERN = /[\s.](?:Limited|Proper|Internal|Pal)[\s.]*$| 3D $/;
-/** German releases put their language before the year. */
-const LANGUAGE_BEFORE_YEAR_PATTERN = /(?<!\b(?:Good|The))\.(?:German|GERMAN|FRENCH)\.$/;
+/** The language of a German or French release, or an abbreviated edition, before the year. */
+const TAG_BEFORE_YEAR_PATTERN = /(?<!\b(?:Good|The))\.(?:German|GERMAN|FRENCH|SE|EE|OM|VR180)\.$/;
 
 /** Returns the index of the first technical tag, or the length of `text`. */
 export function findTagIndex(text: string): number {
@@ -59,9 +67,20 @@ export function hasEditionOrLanguageTag(text: string): boolean {
   return AMBIGUOUS_TAG_PATTERN.test(text);
 }
 
+export function removeParenthesizedTags(text: string): string {
+  return text.replace(PARENTHESIZED_TAG_PATTERN, '');
+}
+
+export function removeTagsBeforeSeason(text: string): string {
+  return text.replace(TAG_BEFORE_SEASON_PATTERN, '');
+}
+
 export function removeTagsBeforeYear(text: string): string {
   if (TITLE_ENDING_PATTERN.test(text)) return text;
-  return removeTrailingTags(text.replace(LANGUAGE_BEFORE_YEAR_PATTERN, ''), false);
+  return removeTrailingTags(
+    text.replace(TAG_BEFORE_YEAR_PATTERN, '').replace(EDITION_BEFORE_YEAR_PATTERN, ''),
+    false,
+  );
 }
 
 /** A language is a tag only when `precedesTag`, because "The Good German" is a title. */

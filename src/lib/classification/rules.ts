@@ -8,6 +8,7 @@ import {
   findCompactNumber,
   findCrossMarker,
   findLabelledNumber,
+  findMiniseriesPart,
   findNumberAfterShowTitle,
   findNumberInSeason,
   findSeasonAndEpisode,
@@ -82,6 +83,8 @@ export const CLASSIFICATION_RULES: Rule[] = [
   createEpisodeRule(({ directory }) => directory.episodeMarker),
   // show.412.hdtv-group.mp4
   createEpisodeRule(findCompactNumber),
+  // Show.Part.2.HDTV.mkv
+  createEpisodeRule(findMiniseriesPart),
   // [Group] Show - 679 [720p].mkv, TV/Show/05.mkv
   createEpisodeRule(findAbsoluteNumber),
   // Show/Show 135.mkv, TV/Show/Show Part 3.mkv

@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 import { FullWindowOverlay } from 'react-native-screens';
 import { create } from 'zustand';
 import { Icon } from './Icon';
@@ -14,8 +14,9 @@ import {
   MAX_READING_WIDTH,
   radii,
   spacing,
-  TOUCH_TARGET_SIZE,
+  TAB_BAR_HEIGHT,
 } from './tokens';
+import { useTabBarOffset } from './useScreenInsets';
 
 const TOAST_DURATION_MS = { success: 2600, error: 5000 };
 
@@ -43,7 +44,7 @@ export function showToast(message: string, tone: Toast['tone'] = 'success'): voi
 
 export function ToastHost(): ReactElement | null {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
+  const clearance = useTabBarOffset() + TAB_BAR_HEIGHT;
   const toast = useToastStore((state) => state.toast);
 
   useEffect(() => {
@@ -60,10 +61,13 @@ export function ToastHost(): ReactElement | null {
   const isError = toast.tone === 'error';
   return (
     <ToastLayer>
-      <View style={[styles.frame, { top: top + TOUCH_TARGET_SIZE + spacing.md }]}>
+      <KeyboardStickyView
+        offset={{ opened: clearance }}
+        style={[styles.frame, { bottom: clearance + spacing.md }]}
+      >
         <Animated.View
           role="alert"
-          entering={FadeInUp.duration(durationsMs.normal)}
+          entering={FadeInDown.duration(durationsMs.normal)}
           style={styles.toast}
         >
           <Icon
@@ -75,7 +79,7 @@ export function ToastHost(): ReactElement | null {
             {toast.message}
           </Text>
         </Animated.View>
-      </View>
+      </KeyboardStickyView>
     </ToastLayer>
   );
 }

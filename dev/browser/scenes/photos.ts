@@ -183,6 +183,8 @@ export const scenes: Scene[] = [
       await touch.dragFingers([getPoint(70), getPoint(-70)]);
       await touch.liftFingers();
       await page.locator('[aria-valuetext="IMG_4906.jpg"]').waitFor();
+      // A double tap straight after the swipe does not zoom, so this also waits for the page to settle.
+      await capture('swiped');
       await touch.doubleTap(getPoint(0, -80));
       await waitForZoomScale(context, 'IMG_4906.jpg', 2.5);
       await capture('double-tap');

@@ -10,6 +10,7 @@ export const scenes: Scene[] = [
       await capture('languages');
       await page.getByRole('radio', { name: 'English' }).click();
       await page.getByRole('button', { name: 'Clear cache' }).click();
+      await page.getByText('Cache cleared').waitFor();
       await page.getByText(/^Homereel \d/).scrollIntoViewIfNeeded();
       await capture('bottom');
       await navigate('Privacy');

@@ -39,6 +39,8 @@ export interface DirectoryContext {
   episodeMarker: EpisodeMarker | null;
   /** Set when the directory is named like a movie. */
   movie: (TitleAndYear & { isRelease: boolean }) | null;
+  /** The directory's name, when it has a source tag, or a fansub group and tags. */
+  releaseName: Name | null;
   /** The number of a `CD1` or `Disc 2` directory. */
   disc: number | null;
   isExtras: boolean;
@@ -59,6 +61,7 @@ function createContext({
     isSeasonGuessed: false,
     episodeMarker: null,
     movie: null,
+    releaseName: null,
     disc: null,
     isExtras: false,
   };
@@ -152,6 +155,7 @@ function extendContext(
     show: parseShowTitle(text),
     isNested: parent.show !== null,
     movie: parseMovieDirectory(name, library),
+    releaseName: name.hasTags && (name.isFansub || hasSourceTag(text)) ? name : null,
   };
 }
 

@@ -140,7 +140,7 @@ export const SINGLE_DIGIT_PATTERNS = [
 const NEXT_EPISODE_PATTERN = pattern`^(?:v\d)?(?:
   (?:[\s.,&+-]{0,3}|[\s.](?:to|and)[\s.]) (?:s(\d{1,4})[\s.]?)? ep?(\d{1,5})(?!\d) |
   [\s.&+-]{0,3} (\d{1,4})?x e?(?!26[45])(\d{1,3})(?!\d) |
-  (?:[-+~&]|\s(?:[&+~]|and|en|et|und)\s|(?:,\s?|\sto\s)(?=\d{2,4}(?:\s[-[(]|$)))(\d{1,4})${NUMBER_END}(?!\.\d\b|[\s-]bit) |
+  (?:[-+~&]|\s(?:[&+~]|and|en|et|und)\s|\.and\.|(?:,\s?|\sto\s)(?=\d{2,4}(?:\s[-[(]|$)))(\d{1,4})${NUMBER_END}(?!\.\d\b|[\s-]bit) |
   [\s.](\d\d)(?=\.[a-z]|\s[-[]|$)
 )`;
 const MAX_EPISODES_PER_FILE = 30;

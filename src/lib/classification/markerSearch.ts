@@ -17,6 +17,7 @@ import {
   type EpisodeMarker,
 } from './episodeMarkers';
 import { findAirDateMarker } from './airDates';
+import { findPart } from './parts';
 import { pattern, YEAR } from './patterns';
 import { hasBroadcastTag, hasSourceTag } from './releaseTags';
 import { createTitleKey, findBracketedYear } from './titles';
@@ -31,6 +32,9 @@ const MOVIE_PART_PATTERN = pattern`${YEAR}\W+\d\s?of\s?\d\b`;
 
 /** The distance of a relay race, such as `4x50` and `4x100m`, or the aspect ratio of an export. */
 const MEASUREMENT_PATTERN = pattern`\b(?:4\s?[x×]\s?(?:50|[1248]00) | \d\d?[x×]\d{2,3}m | (?:16|21)[x×]9 | 4[x×][35])\b`;
+
+/** A random name, or the `group-abbreviation` of a file whose directory has the full name. */
+const OBFUSCATED_NAME_PATTERN = /^(?:(?=.*\d)(?=.*[a-z])[A-Za-z\d]{8,}|[a-z\d]+-[a-z\d.-]+)$/;
 
 const AFTER_TITLE_PATTERNS = [...DASHED_NUMBER_PATTERNS, ...BARE_NUMBER_PATTERNS];
 const NUMBER_FIRST_PATTERNS = [
@@ -200,7 +204,7 @@ export function findAbsoluteNumber(file: VideoFile): EpisodeMarker | null {
     marker = dashedMarker ?? (isExport ? null : findEpisodeMarker(text, PADDED_NUMBER_PATTERNS));
   else if (file.isRipContainer && /-\s\d\d/.test(text)) marker = dashedMarker;
   else if (/\s-\s\d{3}\s-\s/.test(text)) marker = dashedMarker;
-  if (!marker && file.isRipContainer && file.directory.movie === null && /^0\d+\s-\s/.test(text))
+  if (!marker && file.isRipContainer && !file.directory.movie?.isRelease && /^0\d+\s-\s/.test(text))
     marker = findBareNumber(file);
 
   if (!marker || (YEAR_PATTERN.test(marker.suffix) && !acceptsYear)) return null;
@@ -209,4 +213,16 @@ export function findAbsoluteNumber(file: VideoFile): EpisodeMarker | null {
   const isTitle =
     marker.prefix === '' && library !== 'tv' && !/^0\d/.test(text) && !isNumberedFansub;
   return isTitle ? null : marker;
+}
+
+/** Reads the date or the absolute number of an obfuscated file from the name of its directory. */
+export function findReleaseDirectoryMarker(file: VideoFile): EpisodeMarker | null {
+  const { releaseName } = file.directory;
+  const { text } = file.name;
+  if (releaseName === null || !OBFUSCATED_NAME_PATTERN.test(text) || findPart(text) !== null)
+    return null;
+  // The show's title in the context still contains the number.
+  const release = { ...file, name: releaseName, directory: { ...file.directory, show: null } };
+  const marker = findLabelledNumber(release) ?? findAirDate(release) ?? findAbsoluteNumber(release);
+  return marker?.endEpisode === null ? marker : null;
 }

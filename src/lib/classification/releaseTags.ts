@@ -36,7 +36,7 @@ const TRAILING_TAG_PATTERN = pattern`[\s.-](?:${AMBIGUOUS_TAG})[\s.-]*$`;
 const TRAILING_TAG_OR_LANGUAGE_PATTERN = pattern`(?:^|[\s.-])(?:${AMBIGUOUS_TAG}|${LANGUAGE_TAG}|web)[\s.-]*$`;
 
 /** Editions that also name home videos, so they count only between a title and its year. */
-const EDITION_BEFORE_YEAR_PATTERN = pattern`[\s.-](?:the[\s.]final[\s.]cut | \d+th[\s.]anniversary[\s.]edition)[\s.-]*$`;
+const EDITION_BEFORE_YEAR_PATTERN = pattern`[\s.-](?:the[\s.]final[\s.]cut | open[\s.]matte | \d+th[\s.]anniversary[\s.]edition)[\s.-]*$`;
 /** `(Unrated)` and `(Director's Cut)`. */
 const PARENTHESIZED_TAG_PATTERN = new RegExp(pattern`\((?:${AMBIGUOUS_TAG})\)`, 'gi');
 /** A tag between the title of a show and its season, in the letter case that releases use. */

@@ -11,6 +11,7 @@ import {
   findMiniseriesPart,
   findNumberAfterShowTitle,
   findNumberInSeason,
+  findReleaseDirectoryMarker,
   findSeasonAndEpisode,
   findSingleEpisodeDirectory,
 } from './markerSearch';
@@ -89,6 +90,8 @@ export const CLASSIFICATION_RULES: Rule[] = [
   createEpisodeRule(findAbsoluteNumber),
   // Show/Show 135.mkv, TV/Show/Show Part 3.mkv
   createEpisodeRule(findNumberAfterShowTitle),
+  // Show.2024.03.05.720p.HDTV-GROUP/a8f3c91b.mkv
+  createEpisodeRule(findReleaseDirectoryMarker),
   // Show/Specials/Reunion.mkv, or anything else in a directory that the user marked as TV
   createRule(
     (file) => file.correction === 'tv' || isUnnumberedInSeason(file),

@@ -3,9 +3,9 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { openNodeSqlDriver } from '../dev/node/sqlDriver';
 import { addCleanup } from '../test/support/cleanup';
-import { pressButton } from '../test/support/connectFlow';
 import { createTestEnvironment, createTestServices } from '../test/support/createTestServices';
 import { renderApp } from '../test/support/renderApp';
+import { pressButton } from '../test/support/screenActions';
 import { App } from './App';
 
 it('opens the Library on a cold start without a network', async () => {

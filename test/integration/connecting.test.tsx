@@ -1,9 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { TEST_LOGIN } from '../../dev/testLogin';
-import { addServerManually, pressButton, submitLogin } from '../support/connectFlow';
+import { addServerManually, submitLogin } from '../support/connectFlow';
 import { createCoreEnvironment, createSambaServices } from '../support/createSambaServices';
 import { renderApp } from '../support/renderApp';
 import { startSamba } from '../support/samba';
+import { pressButton } from '../support/screenActions';
 
 async function openConnect(samba) {
   const environment = createCoreEnvironment();

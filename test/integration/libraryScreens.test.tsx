@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { TEST_LOGIN } from '../../dev/testLogin';
-import { addServerManually, fillField, pressButton, submitLogin } from '../support/connectFlow';
+import { addServerManually, submitLogin } from '../support/connectFlow';
 import { createCoreEnvironment, createSambaServices } from '../support/createSambaServices';
-import { browseTo, expectRoute, openTab, pullToRefresh } from '../support/libraryFlow';
+import { browseTo, pullToRefresh } from '../support/libraryFlow';
 import { renderApp } from '../support/renderApp';
 import { startSamba } from '../support/samba';
+import { expectRoute, fillField, openTab, pressButton } from '../support/screenActions';
 
 async function renderShare(paths) {
   const samba = await startSamba();

@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { readUri } from '../../dev/node/readUri';
 import { createSambaServices } from '../support/createSambaServices';
 import { buildJpeg } from '../support/photos/photoFixtures';
-import { openPhotosTab, pressButton } from '../support/photos/photoScreens';
 import { renderApp } from '../support/renderApp';
 import { startSamba } from '../support/samba';
+import { openTab, pressButton } from '../support/screenActions';
 
 // Ranged reads use `fetch`, which jest-expo replaces with a mock that reaches no socket.
 beforeAll(() => {
@@ -16,7 +16,7 @@ it('acceptance check 9: Info shows every EXIF field of a photo and a map pin', a
   samba.writeFile('Photos/Sydney/IMG_0001.jpg', await buildJpeg({ imageDataLength: 2_400_000 }));
   await renderApp(await createSambaServices(samba));
 
-  await openPhotosTab();
+  await openTab('Photos');
   await pressButton(/^IMG_0001\.jpg/);
   await pressButton('Info');
 

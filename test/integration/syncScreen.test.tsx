@@ -1,10 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { runInThisContext } from 'node:vm';
 import { TEST_LOGIN } from '../../dev/testLogin';
-import { fillField, pressButton } from '../support/connectFlow';
 import { createTestEnvironment, createTestServices } from '../support/createTestServices';
 import { startRecordingProxy } from '../support/recordingProxy';
 import { renderApp } from '../support/renderApp';
+import { fillField, pressButton } from '../support/screenActions';
 import { createPairedApp, savePosition } from '../support/syncedApps';
 import { startSyncServer } from '../support/syncServer';
 

@@ -1,12 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-export async function fillField(label: string, text: string): Promise<void> {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
+import { fillField, pressButton } from './screenActions';
 
 /** Goes from the Servers screen to the Connect screen. */
 export async function addServerManually(address: string): Promise<void> {

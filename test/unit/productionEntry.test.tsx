@@ -2,9 +2,10 @@ import { render, screen } from '@testing-library/react-native';
 import { createElement } from 'react';
 import { AppRegistry, NativeModules } from 'react-native';
 import { TEST_LOGIN } from '../../dev/testLogin';
-import { addServerManually, pressButton, submitLogin } from '../support/connectFlow';
+import { addServerManually, submitLogin } from '../support/connectFlow';
 import { nativeSqlite, openedDatabasePaths } from '../support/phone/nativeSqlite';
 import '../support/phone/nativeZeroconf';
+import { pressButton } from '../support/screenActions';
 
 /** A request for any other method stays pending until it is cancelled. */
 const CORE_RESULTS = {

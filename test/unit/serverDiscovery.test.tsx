@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { TEST_LOGIN } from '../../dev/testLogin';
-import { addServerManually, pressButton, submitLogin } from '../support/connectFlow';
+import { addServerManually, submitLogin } from '../support/connectFlow';
 import { createTestEnvironment } from '../support/createTestServices';
 import {
   emitScanEvent,
@@ -10,6 +10,7 @@ import {
   POLICY_DENIED_ERROR,
 } from '../support/phone/nativeZeroconf';
 import { renderApp } from '../support/renderApp';
+import { pressButton } from '../support/screenActions';
 
 async function launchFreshInstall() {
   // The library reads its native module on import, which must follow nativeZeroconf.ts.

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FAKE_VIDEO_TEST_ID } from '../../dev/fakes/FakeVideoView';
-import { pressButton } from '../support/connectFlow';
 import { crawlFakeShare } from '../support/crawlFakeShare';
 import { buildJpeg } from '../support/photos/photoFixtures';
 import { renderApp } from '../support/renderApp';
+import { pressButton } from '../support/screenActions';
 
 const FILM_PATH = 'Movies/Harbour Lights (2019)/Harbour Lights (2019).mkv';
 const PHOTO_PATH = 'Photos/with-location.jpg';

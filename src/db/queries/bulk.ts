@@ -4,7 +4,7 @@ import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 // A batch is bound as one JSON parameter, because binding each value is slow on a phone.
 
 /** The right-hand side of `IN`. */
-export function jsonList(values: (string | number)[]): SQL {
+export function buildJsonList(values: (string | number)[]): SQL {
   return sql`(SELECT value FROM json_each(${JSON.stringify(values)}))`;
 }
 

@@ -3,7 +3,7 @@ import type { LibraryVideo } from '../../lib/library/types';
 import type { Queryable } from '../database';
 import { mediaItems, shows } from '../schema/mediaItems';
 import { playbackStates } from '../schema/playbackStates';
-import { jsonList } from './bulk';
+import { buildJsonList } from './bulk';
 import { selectLibraryVideos } from './libraryVideoRows';
 import { isUnwatched, selectVideoPage } from './libraryVideos';
 import { renderStaticSql } from './staticSql';
@@ -141,7 +141,7 @@ export async function selectNextEpisodes(
   const episodeIds = rows.flatMap(([episodeId]) => episodeId ?? []);
   const episodes = await selectLibraryVideos(
     database,
-    inArray(mediaItems.id, jsonList(episodeIds)),
+    inArray(mediaItems.id, buildJsonList(episodeIds)),
   );
   return rows.flatMap(([, showKey]) => episodes.filter(({ video }) => video.showKey === showKey));
 }

@@ -4,7 +4,7 @@ import type { Queryable } from '../database';
 import { fileEntries } from '../schema/fileEntries';
 import { mediaItems } from '../schema/mediaItems';
 import { photos } from '../schema/photos';
-import { buildBulkUpsert, jsonList } from './bulk';
+import { buildBulkUpsert, buildJsonList } from './bulk';
 
 type FileEntry = typeof fileEntries.$inferSelect;
 export type FileEntryRow = Omit<FileEntry, 'path' | 'contentHash'>;
@@ -36,7 +36,7 @@ export async function countEntriesBySliceHash(
   const rows = await database
     .select({ hash: fileEntries.sliceHash, entryCount: count() })
     .from(fileEntries)
-    .where(inArray(fileEntries.sliceHash, jsonList(hashes)))
+    .where(inArray(fileEntries.sliceHash, buildJsonList(hashes)))
     .groupBy(fileEntries.sliceHash);
   return new Map(rows.map(({ hash, entryCount }) => [hash, entryCount]));
 }
@@ -50,7 +50,7 @@ export async function markSlicesSeen(
   await database
     .update(fileEntries)
     .set({ seenInCrawl: generation })
-    .where(inArray(fileEntries.sliceHash, jsonList(hashes)));
+    .where(inArray(fileEntries.sliceHash, buildJsonList(hashes)));
 }
 
 export async function markSubtreeSeen(
@@ -122,7 +122,7 @@ export function selectStoredEntries(database: Queryable, ids: number[]): Promise
     .from(fileEntries)
     .leftJoin(mediaItems, eq(mediaItems.fileId, id))
     .leftJoin(photos, eq(photos.fileId, id))
-    .where(inArray(id, jsonList(ids)));
+    .where(inArray(id, buildJsonList(ids)));
 }
 
 /** An existing entry keeps its location and `addedInCrawl`. */
@@ -141,7 +141,7 @@ export async function upsertFileEntries(database: Queryable, rows: FileEntryRow[
 export async function deleteFileEntries(database: Queryable, ids: number[]): Promise<number> {
   const rows = await database
     .delete(fileEntries)
-    .where(inArray(fileEntries.id, jsonList(ids)))
+    .where(inArray(fileEntries.id, buildJsonList(ids)))
     .returning({ isDir: fileEntries.isDir });
   return rows.filter(({ isDir }) => !isDir).length;
 }

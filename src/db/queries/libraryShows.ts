@@ -3,7 +3,7 @@ import type { LibraryFilter, LibraryShow, LibrarySort, PageRange } from '../../l
 import type { Queryable } from '../database';
 import { fileEntries } from '../schema/fileEntries';
 import { mediaItems, shows } from '../schema/mediaItems';
-import { jsonList } from './bulk';
+import { buildJsonList } from './bulk';
 import { isDownloaded, isUnwatched } from './libraryVideos';
 import { countRows, selectPageIds } from './pages';
 import { isPrimaryVersion } from './videos';
@@ -53,7 +53,7 @@ export async function selectShowPage(
     .from(shows)
     .crossJoin(mediaItems)
     .leftJoin(fileEntries, eq(fileEntries.id, mediaItems.fileId))
-    .where(and(inArray(shows.id, jsonList(pageIds)), isEpisodeOfShow))
+    .where(and(inArray(shows.id, buildJsonList(pageIds)), isEpisodeOfShow))
     .groupBy(shows.id)
     .orderBy(...order);
 }

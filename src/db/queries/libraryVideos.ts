@@ -13,7 +13,7 @@ import { downloads } from '../schema/downloads';
 import { fileEntries } from '../schema/fileEntries';
 import { mediaItems, shows } from '../schema/mediaItems';
 import { playbackStates } from '../schema/playbackStates';
-import { jsonList } from './bulk';
+import { buildJsonList } from './bulk';
 import { selectLibraryVideos } from './libraryVideoRows';
 import { countRows, selectPageIds } from './pages';
 import { renderStaticSql } from './staticSql';
@@ -71,7 +71,7 @@ export async function selectVideoPage(
 ): Promise<LibraryVideo[]> {
   const pageIds = await selectPageIds(database, mediaItems, condition, order, range);
   if (pageIds.length === 0) return [];
-  return selectLibraryVideos(database, inArray(mediaItems.id, jsonList(pageIds)), order);
+  return selectLibraryVideos(database, inArray(mediaItems.id, buildJsonList(pageIds)), order);
 }
 
 export function countVideos(database: Queryable, condition: SQL | undefined): Promise<number> {

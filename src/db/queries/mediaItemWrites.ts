@@ -4,7 +4,7 @@ import type { Queryable } from '../database';
 import { downloads } from '../schema/downloads';
 import { mediaItems } from '../schema/mediaItems';
 import { photos } from '../schema/photos';
-import { buildBulkUpsert, jsonList } from './bulk';
+import { buildBulkUpsert, buildJsonList } from './bulk';
 
 export type MediaItemRow = typeof mediaItems.$inferInsert;
 export type PhotoRow = typeof photos.$inferInsert;
@@ -26,7 +26,7 @@ export async function upsertPhotos(database: Queryable, rows: PhotoRow[]): Promi
 
 export async function deletePhotos(database: Queryable, fileIds: number[]): Promise<void> {
   if (fileIds.length > 0)
-    await database.delete(photos).where(inArray(photos.fileId, jsonList(fileIds)));
+    await database.delete(photos).where(inArray(photos.fileId, buildJsonList(fileIds)));
 }
 
 /** Resolves to the content keys of the deleted items. */
@@ -34,7 +34,7 @@ export async function deleteMediaItems(database: Queryable, fileIds: number[]): 
   if (fileIds.length === 0) return [];
   const rows = await database
     .delete(mediaItems)
-    .where(inArray(mediaItems.fileId, jsonList(fileIds)))
+    .where(inArray(mediaItems.fileId, buildJsonList(fileIds)))
     .returning({ contentKey: mediaItems.contentKey });
   return rows.map(({ contentKey }) => contentKey);
 }
@@ -56,7 +56,7 @@ export async function updatePrimaryVersions(
         min(addedAt) OVER (PARTITION BY contentKey) AS addedAt
       FROM media_item item LEFT JOIN file_entry ON file_entry.id = item.fileId
       WHERE contentKey IN (
-        SELECT contentKey FROM media_item WHERE contentKey IN ${jsonList(contentKeys)}
+        SELECT contentKey FROM media_item WHERE contentKey IN ${buildJsonList(contentKeys)}
         GROUP BY contentKey HAVING count(*) > 1 OR NOT max(isPrimary))
     ) version
     WHERE media_item.id = version.id`);

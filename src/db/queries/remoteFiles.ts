@@ -3,7 +3,6 @@ import { getFileName, getParentPath } from '../../lib/media/paths';
 import type { RemoteFile, SharePath } from '../../lib/media/types';
 import type { Queryable } from '../database';
 import { fileEntries } from '../schema/fileEntries';
-import { servers, shares, type Server } from '../schema/servers';
 
 export const remoteFileColumns = {
   shareId: fileEntries.shareId,
@@ -30,17 +29,4 @@ export function selectRemoteFile(
   file: SharePath,
 ): Promise<RemoteFile | undefined> {
   return database.select(remoteFileColumns).from(fileEntries).where(matchFileEntry(file)).get();
-}
-
-export async function selectShareStatus(
-  database: Queryable,
-  shareId: number,
-): Promise<Server['status'] | undefined> {
-  const row = await database
-    .select({ status: servers.status })
-    .from(shares)
-    .innerJoin(servers, eq(servers.id, shares.serverId))
-    .where(eq(shares.id, shareId))
-    .get();
-  return row?.status;
 }

@@ -8,7 +8,7 @@ import type { Queryable } from '../database';
 import { fileEntries } from '../schema/fileEntries';
 import { mediaItems, shows } from '../schema/mediaItems';
 import { photos } from '../schema/photos';
-import { jsonList } from './bulk';
+import { buildJsonList } from './bulk';
 import { countShows, selectShowPage, SHOW_ORDER_BY_SORT } from './libraryShows';
 import {
   countVideos,
@@ -82,7 +82,7 @@ async function createVideoMatchCondition(
     )
   `);
   // The ID test slows the scan by a third, so it is left out when the list is empty.
-  const hasOtherMatch = sql`+${mediaItems.id} in ${jsonList(rows.flat())}`.if(rows.length > 0);
+  const hasOtherMatch = sql`+${mediaItems.id} in ${buildJsonList(rows.flat())}`.if(rows.length > 0);
   return and(createVideoCondition(type, 'all'), or(isMatch, hasOtherMatch));
 }
 
@@ -122,7 +122,7 @@ function createPhotoSearch(database: Queryable, words: string[]): GroupSearch {
         .select({ photo: remoteFileColumns })
         .from(photos)
         .innerJoin(fileEntries, eq(fileEntries.id, photos.fileId))
-        .where(inArray(photos.id, jsonList(pageIds)))
+        .where(inArray(photos.id, buildJsonList(pageIds)))
         .orderBy(...order);
     },
   };

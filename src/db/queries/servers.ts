@@ -34,6 +34,19 @@ export function selectShare(database: Queryable, shareId: number): Promise<Share
   return database.select().from(shares).where(eq(shares.id, shareId)).get();
 }
 
+export async function selectShareStatus(
+  database: Queryable,
+  shareId: number,
+): Promise<Server['status'] | undefined> {
+  const row = await database
+    .select({ status: servers.status })
+    .from(shares)
+    .innerJoin(servers, eq(servers.id, shares.serverId))
+    .where(eq(shares.id, shareId))
+    .get();
+  return row?.status;
+}
+
 export async function insertServer(
   database: Queryable,
   values: Omit<Server, 'id' | 'credentialRef'>,

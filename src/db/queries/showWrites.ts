@@ -1,7 +1,7 @@
 import { inArray, sql } from 'drizzle-orm';
 import type { Queryable } from '../database';
 import { shows } from '../schema/mediaItems';
-import { buildBulkUpsert, jsonList } from './bulk';
+import { buildBulkUpsert, buildJsonList } from './bulk';
 
 export type ShowRow = typeof shows.$inferInsert;
 
@@ -20,7 +20,7 @@ export async function selectShowIds(
   const rows = await database
     .select({ showKey: shows.showKey, id: shows.id })
     .from(shows)
-    .where(inArray(shows.showKey, jsonList(showKeys)));
+    .where(inArray(shows.showKey, buildJsonList(showKeys)));
   return new Map(rows.map(({ showKey, id }) => [showKey, id]));
 }
 
@@ -38,7 +38,7 @@ export async function selectShowSpellings(
 ): Promise<ShowSpelling[]> {
   const rows = await database.values<[string, string, number | null]>(sql`
     SELECT DISTINCT titleKey, showTitle, showYear FROM media_item
-    WHERE showTitle IS NOT NULL AND titleKey IN ${jsonList(titleKeys)}`);
+    WHERE showTitle IS NOT NULL AND titleKey IN ${buildJsonList(titleKeys)}`);
   return rows.map(([titleKey, title, year]) => ({ titleKey, title, year }));
 }
 
@@ -84,13 +84,13 @@ export async function updateShowSummaries(database: Queryable, showKeys: string[
         FROM media_item item JOIN file_entry ON file_entry.id = item.fileId
         WHERE showId = show.id AND coalesce(showArtworkPath, item.artworkPath, showBackdropPath) IS NOT NULL
         ORDER BY showArtworkPath IS NULL, showBackdropPath IS NULL, season = 0, season, path LIMIT 1)
-    WHERE showKey IN ${jsonList(showKeys)}`);
+    WHERE showKey IN ${buildJsonList(showKeys)}`);
 }
 
 /** `titleKeys` limits the search to the shows of those titles. `;` is the character after `:`. */
 export async function deleteEmptyShows(database: Queryable, titleKeys?: string[]): Promise<void> {
   const isCandidate = titleKeys
-    ? sql`id IN (SELECT show.id FROM ${jsonList(titleKeys)} CROSS JOIN show ON showKey BETWEEN value AND value || ';')`
+    ? sql`id IN (SELECT show.id FROM ${buildJsonList(titleKeys)} CROSS JOIN show ON showKey BETWEEN value AND value || ';')`
     : sql`true`;
   await database.run(sql`
     DELETE FROM show WHERE ${isCandidate} AND NOT EXISTS (SELECT 1 FROM media_item WHERE showId = show.id)`);

@@ -9,7 +9,7 @@ import { downloads } from '../schema/downloads';
 import { fileEntries } from '../schema/fileEntries';
 import { mediaItems } from '../schema/mediaItems';
 import { playbackStates } from '../schema/playbackStates';
-import { jsonList } from './bulk';
+import { buildJsonList } from './bulk';
 import { matchFileEntry, matchFileVersion } from './remoteFiles';
 import { selectVideo, selectVideos } from './videos';
 
@@ -49,7 +49,7 @@ export function selectLostVideos(database: Queryable, fileIds: number[]): Promis
     EXISTS (SELECT 1 FROM download WHERE download.contentKey = media_item.contentKey))`;
   return selectIndexedVideos(
     database,
-    and(inArray(fileEntries.id, jsonList(fileIds)), hasUserData),
+    and(inArray(fileEntries.id, buildJsonList(fileIds)), hasUserData),
   );
 }
 
@@ -76,8 +76,8 @@ export function selectSimilarVideos(
   { sizes, titleKeys }: { sizes: number[]; titleKeys: string[] },
 ): Promise<IndexedVideo[]> {
   const isSimilar = or(
-    inArray(fileEntries.size, jsonList(sizes)),
-    inArray(mediaItems.titleKey, jsonList(titleKeys)),
+    inArray(fileEntries.size, buildJsonList(sizes)),
+    inArray(mediaItems.titleKey, buildJsonList(titleKeys)),
   );
   return selectIndexedVideos(database, and(condition, isSimilar));
 }
@@ -108,10 +108,10 @@ async function movePlaybackStates(
   const states = await database
     .select()
     .from(playbackStates)
-    .where(inArray(playbackStates.contentKey, jsonList([...newKeysByOldKey.keys()])));
+    .where(inArray(playbackStates.contentKey, buildJsonList([...newKeysByOldKey.keys()])));
   await database
     .delete(playbackStates)
-    .where(inArray(playbackStates.contentKey, jsonList(vacatedKeys)));
+    .where(inArray(playbackStates.contentKey, buildJsonList(vacatedKeys)));
   for (const state of states) {
     const movedState = {
       ...state,
@@ -144,7 +144,7 @@ async function moveDownloads(
   const records = await database
     .select()
     .from(downloads)
-    .where(inArray(downloads.contentKey, jsonList([...newKeysByOldKey.keys()])));
+    .where(inArray(downloads.contentKey, buildJsonList([...newKeysByOldKey.keys()])));
   const newVideosById = new Map<number, Video>();
   for (const { id, contentKey, source, video } of records) {
     const newKey = newKeysByOldKey.get(contentKey) ?? contentKey;
@@ -171,9 +171,9 @@ export async function moveUserData(
 ): Promise<boolean> {
   if (newKeysByOldKey.size === 0) return false;
   const rows = await database.values<[string]>(sql`
-    SELECT old.value FROM ${jsonList([...newKeysByOldKey.keys()])} old WHERE NOT EXISTS (
+    SELECT old.value FROM ${buildJsonList([...newKeysByOldKey.keys()])} old WHERE NOT EXISTS (
       SELECT 1 FROM media_item
-      WHERE contentKey = old.value AND fileId IS NOT NULL AND fileId NOT IN ${jsonList(renamedFileIds)})`);
+      WHERE contentKey = old.value AND fileId IS NOT NULL AND fileId NOT IN ${buildJsonList(renamedFileIds)})`);
   const vacatedKeys = rows.flat();
   const stateCount = await movePlaybackStates(database, newKeysByOldKey, vacatedKeys);
   return stateCount + (await moveDownloads(database, newKeysByOldKey, vacatedKeys)) > 0;

@@ -36,6 +36,11 @@ export function getErrorCode(error: unknown): SmbErrorCode {
   return error instanceof SmbError ? error.code : 'failed';
 }
 
+/** Whether `code` concerns the server, so that a request for another path would fail too. */
+export function isConnectionError(code: SmbErrorCode): boolean {
+  return ['unreachable', 'authFailed', 'unsupported', 'cancelled'].includes(code);
+}
+
 export function throwIfAborted(signal: AbortSignal | undefined): void {
   if (signal?.aborted) throw new SmbError('cancelled');
 }

@@ -1,15 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton } from '../../../test/support/connectFlow';
 import { createCrawledLibrary } from '../../../test/support/crawledLibrary';
+import { browseTo, pullToRefresh } from '../../../test/support/libraryFlow';
+import { renderApp } from '../../../test/support/renderApp';
 import {
-  browseTo,
   expectRoute,
   longPressButton,
   openTab,
-  pullToRefresh,
+  pressButton,
   selectRadio,
-} from '../../../test/support/libraryFlow';
-import { renderApp } from '../../../test/support/renderApp';
+} from '../../../test/support/screenActions';
 
 /** The crawl does not index a directory that holds `.nomedia`. */
 const UNINDEXED_FILES = ['Private/.nomedia', 'Private/Film (2019).mkv'];

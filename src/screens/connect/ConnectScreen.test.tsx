@@ -1,13 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { TEST_LOGIN } from '../../../dev/testLogin';
-import {
-  addServerManually,
-  fillField,
-  pressButton,
-  submitLogin,
-} from '../../../test/support/connectFlow';
+import { addServerManually, submitLogin } from '../../../test/support/connectFlow';
 import { createTestEnvironment } from '../../../test/support/createTestServices';
 import { renderApp } from '../../../test/support/renderApp';
+import { fillField, pressButton } from '../../../test/support/screenActions';
 
 async function openConnect(address = 'nas.local') {
   const environment = createTestEnvironment();

@@ -1,6 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
 import { TEST_LOGIN } from '../../../dev/testLogin';
-import { pressButton } from '../../../test/support/connectFlow';
 import { createDownloadTest } from '../../../test/support/createDownloadTest';
 import {
   buildVideoAtPath,
@@ -9,6 +8,7 @@ import {
   waitForStatus,
 } from '../../../test/support/downloads';
 import { renderApp, renderWithServices } from '../../../test/support/renderApp';
+import { pressButton } from '../../../test/support/screenActions';
 import { MEBIBYTE } from '../../../test/support/units';
 import { DownloadsScreen } from './DownloadsScreen';
 

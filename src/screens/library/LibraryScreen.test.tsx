@@ -1,16 +1,16 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { pressButton } from '../../../test/support/connectFlow';
 import { createCrawledLibrary } from '../../../test/support/crawledLibrary';
 import { createTestServices } from '../../../test/support/createTestServices';
+import { pullToRefresh } from '../../../test/support/libraryFlow';
+import { renderApp } from '../../../test/support/renderApp';
 import {
   expectRoute,
   longPressButton,
   openTab,
-  pullToRefresh,
+  pressButton,
   selectRadio,
   waitForButtonRemoval,
-} from '../../../test/support/libraryFlow';
-import { renderApp } from '../../../test/support/renderApp';
+} from '../../../test/support/screenActions';
 
 const ALPHA = 'Alpha (1990).mkv';
 const BETA = 'Beta (2020).mkv';

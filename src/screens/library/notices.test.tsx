@@ -1,12 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { pressButton } from '../../../test/support/connectFlow';
 import { createCrawledLibrary } from '../../../test/support/crawledLibrary';
+import { pullToRefresh } from '../../../test/support/libraryFlow';
+import { renderApp } from '../../../test/support/renderApp';
 import {
   expectRoute,
-  pullToRefresh,
+  pressButton,
   waitForButtonRemoval,
-} from '../../../test/support/libraryFlow';
-import { renderApp } from '../../../test/support/renderApp';
+} from '../../../test/support/screenActions';
 
 const FILES = ['Alpha (1990).mkv', 'Beta (2020).mkv'];
 

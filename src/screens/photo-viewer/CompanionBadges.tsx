@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { isSameFile } from '../../lib/media/fileIdentity';
 import { getExtension } from '../../lib/media/paths';
 import type { RemoteFile } from '../../lib/media/types';
-import { isSameFile } from '../../lib/photos/fileIdentity';
 import { usePhotoCompanions } from '../../state/photos';
 import { useFileVideo } from '../../state/photoViewer';
 import { Text } from '../../ui/Text';

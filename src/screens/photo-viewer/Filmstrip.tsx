@@ -8,10 +8,10 @@ import {
   type NativeSyntheticEvent,
 } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { getFileId } from '../../lib/media/fileIdentity';
 import { getFileKind } from '../../lib/media/fileKind';
 import { getFileName } from '../../lib/media/paths';
 import type { RemoteFile } from '../../lib/media/types';
-import { getFileId } from '../../lib/photos/fileIdentity';
 import { haptics } from '../../ui/haptics';
 import { Icon } from '../../ui/Icon';
 import { durationsMs, mediaColors, spacing, TOUCH_TARGET_SIZE } from '../../ui/tokens';

@@ -2,9 +2,9 @@ import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } 
 import { StyleSheet, useWindowDimensions, View, type AccessibilityActionEvent } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { Gallery, type GalleryRefType, type VerticalPullOptions } from 'react-native-zoom-toolkit';
+import { getFileId } from '../../lib/media/fileIdentity';
 import { getFileName } from '../../lib/media/paths';
 import type { RemoteFile } from '../../lib/media/types';
-import { getFileId } from '../../lib/photos/fileIdentity';
 import { durationsMs, spacing } from '../../ui/tokens';
 import { useZoomLimits } from '../../ui/zoom/useZoomLimits';
 import { ViewerPage } from './ViewerPage';

@@ -5,13 +5,13 @@ import { crawlFakeShare } from '../../../test/support/crawlFakeShare';
 import { buildJpeg, RAW_BUILDERS } from '../../../test/support/photos/photoFixtures';
 import {
   getCurrentRoute,
-  pressButton,
   stepViewer,
   waitForViewerFile,
 } from '../../../test/support/photos/photoScreens';
 import { drawPicture } from '../../../test/support/photos/pictures';
 import { pressTopmostButton } from '../../../test/support/pressTopmostButton';
 import { renderApp } from '../../../test/support/renderApp';
+import { pressButton } from '../../../test/support/screenActions';
 import type { PlatformAdapters } from '../../platform/adapters';
 
 const JUNE = new Date(2024, 5, 15, 14, 30).getTime();

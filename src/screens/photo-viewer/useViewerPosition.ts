@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
+import { isSameFile } from '../../lib/media/fileIdentity';
 import { getFileKind } from '../../lib/media/fileKind';
 import type { RemoteFile } from '../../lib/media/types';
-import { isSameFile } from '../../lib/photos/fileIdentity';
 import type { RootStackParams } from '../../navigation/routes';
 import { useFileWindow } from '../../state/photoViewer';
 

@@ -1,9 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { addCleanup } from '../../../test/support/cleanup';
-import { fillField, pressButton } from '../../../test/support/connectFlow';
 import { createCrawledLibrary } from '../../../test/support/crawledLibrary';
-import { expectRoute, openTab } from '../../../test/support/libraryFlow';
 import { renderApp } from '../../../test/support/renderApp';
+import { expectRoute, fillField, openTab, pressButton } from '../../../test/support/screenActions';
 
 const FIELD_LABEL = 'Search the library';
 const FILES = [

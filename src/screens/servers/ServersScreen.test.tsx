@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { addCleanup } from '../../../test/support/cleanup';
-import { addServerManually, pressButton } from '../../../test/support/connectFlow';
+import { addServerManually } from '../../../test/support/connectFlow';
 import { createTestEnvironment } from '../../../test/support/createTestServices';
 import { renderApp } from '../../../test/support/renderApp';
+import { pressButton } from '../../../test/support/screenActions';
 
 it('shows the empty state until a server announces itself', async () => {
   const environment = createTestEnvironment();

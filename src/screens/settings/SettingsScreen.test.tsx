@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { TEST_LOGIN } from '../../../dev/testLogin';
-import { fillField, pressButton } from '../../../test/support/connectFlow';
 import { createTestServices } from '../../../test/support/createTestServices';
 import { renderApp } from '../../../test/support/renderApp';
+import { fillField, pressButton } from '../../../test/support/screenActions';
 
 async function openSettings(prepareServer = () => undefined) {
   const test = await createTestServices({ files: ['Film (2019).mkv', 'Private/notes.txt'] });

@@ -1,8 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton } from '../../../test/support/connectFlow';
 import { createCrawledLibrary } from '../../../test/support/crawledLibrary';
-import { expectRoute, openTab, waitForButtonRemoval } from '../../../test/support/libraryFlow';
 import { renderApp } from '../../../test/support/renderApp';
+import {
+  expectRoute,
+  openTab,
+  pressButton,
+  waitForButtonRemoval,
+} from '../../../test/support/screenActions';
 
 const [PILOT, SECOND, RETURN] = ['S01E01 - Pilot', 'S01E02', 'S02E01 - Return'].map(
   (name) => `Show/Show - ${name}.mkv`,

@@ -1,8 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { pressButton } from '../../../test/support/connectFlow';
 import { createCrawledLibrary } from '../../../test/support/crawledLibrary';
-import { expectRoute, selectRadio } from '../../../test/support/libraryFlow';
 import { renderApp } from '../../../test/support/renderApp';
+import { expectRoute, pressButton, selectRadio } from '../../../test/support/screenActions';
 
 const FILM = 'Movies/Film (2019).mkv';
 

@@ -1,4 +1,5 @@
 import { toRemoteFile, type BrowseEntry } from '../../lib/browse/entries';
+import { isSameFile } from '../../lib/media/fileIdentity';
 import { getFileKind } from '../../lib/media/fileKind';
 import type { FileKind, RemoteFile, SharePath } from '../../lib/media/types';
 import { LIST_PAGE_SIZE } from '../../platform/smb';
@@ -30,10 +31,8 @@ export function createBrowseService(context: ServiceContext): BrowseService {
   const openListings = new Set<DirectoryListing>();
 
   async function listEntries(directory: SharePath): Promise<BrowseEntry[]> {
-    const openListing = [...openListings].find(
-      (listing) =>
-        listing.directory.shareId === directory.shareId &&
-        listing.directory.path === directory.path,
+    const openListing = [...openListings].find((listing) =>
+      isSameFile(listing.directory, directory),
     );
     if (openListing && openListing.snapshot.entries.length > 0) return openListing.snapshot.entries;
     return readRemoteDirectory(context, directory, { signal: new AbortController().signal });

@@ -1,6 +1,6 @@
 import { isInSubtree, MAX_DEPTH } from '../../lib/crawl/scope';
 import type { FailedDirectory, ListedDirectory, ListingSlice } from '../../lib/crawl/types';
-import { getErrorCode, SmbError, type SmbErrorCode } from '../../lib/errors/smbError';
+import { getErrorCode, isConnectionError, SmbError } from '../../lib/errors/smbError';
 import { joinPath } from '../../lib/media/paths';
 import type { DirectoryRule, SharePath } from '../../lib/media/types';
 import { LIST_PAGE_SIZE, type ListPage, type SmbEntry } from '../../platform/smb';
@@ -31,8 +31,6 @@ export interface WalkResult {
 }
 
 const MAX_CONCURRENT_LISTINGS = 64;
-/** These concern the server, so the next directory would fail too. */
-const FATAL_ERROR_CODES: SmbErrorCode[] = ['unreachable', 'authFailed', 'unsupported', 'cancelled'];
 
 /** Walks a tree depth first, so that the first files arrive early, with many listings in flight. */
 export class TreeWalker {
@@ -177,7 +175,7 @@ export class TreeWalker {
       return await listPage(path, cursor);
     } catch (error) {
       const reason = getErrorCode(error);
-      if (FATAL_ERROR_CODES.includes(reason) || isInSubtree(root.path, path)) throw error;
+      if (isConnectionError(reason) || isInSubtree(root.path, path)) throw error;
       this.result.failedDirectories.push({ path, reason });
       return null;
     }

@@ -1,5 +1,6 @@
 import { selectVideo } from '../../db/queries/videos';
 import type { DownloadRecord } from '../../db/schema/downloads';
+import { isSameFile } from '../../lib/media/fileIdentity';
 import type { RemoteFile, SharePath } from '../../lib/media/types';
 import type { ServiceContext } from '../context';
 
@@ -9,7 +10,7 @@ export async function findMovedSource(
   { contentKey, source }: DownloadRecord,
 ): Promise<RemoteFile | null> {
   const file = (await selectVideo(database, contentKey))?.file;
-  return file && (file.shareId !== source.shareId || file.path !== source.path) ? file : null;
+  return file && !isSameFile(file, source) ? file : null;
 }
 
 /** Asks the server, because the index may be older than the file. */

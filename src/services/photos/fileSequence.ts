@@ -1,7 +1,7 @@
 import type { Timeline } from '../../db/queries/photos';
+import { isSameFile } from '../../lib/media/fileIdentity';
 import { getParentPath } from '../../lib/media/paths';
 import type { RemoteFile } from '../../lib/media/types';
-import { isSameFile } from '../../lib/photos/fileIdentity';
 import type { BrowseService } from '../browse/browseService';
 import type { PhotoService } from './photoService';
 

@@ -4,7 +4,7 @@ import {
   updatePhotoMetadata,
   type PendingPhoto,
 } from '../../db/queries/photos';
-import { getErrorCode, SmbError, type SmbErrorCode } from '../../lib/errors/smbError';
+import { getErrorCode, isConnectionError, SmbError } from '../../lib/errors/smbError';
 import { readPhotoMetadata, type PhotoMetadata } from '../../lib/photos/photoFile';
 import type { ServiceContext } from '../context';
 import type { ThumbnailService } from '../thumbnails/thumbnailService';
@@ -15,8 +15,6 @@ const READ_CONCURRENCY = 16;
 const IDLE_POLL_INTERVAL_MS = 200;
 /** Each event makes the timeline load its whole order again. */
 const MIN_EVENT_INTERVAL_MS = 3000;
-/** These say nothing about the file, which stays pending. */
-const CONNECTION_ERRORS: SmbErrorCode[] = ['unreachable', 'authFailed', 'unsupported', 'cancelled'];
 
 /** Reads the metadata of indexed photos in the background, newest first. */
 export class MetadataIndexer {
@@ -102,7 +100,8 @@ export class MetadataIndexer {
       } catch (error) {
         if (!(error instanceof SmbError))
           this.context.adapters.logError(`Parsing photo ${id} failed`, error);
-        if (CONNECTION_ERRORS.includes(getErrorCode(error))) unreachableShareIds.add(file.shareId);
+        // A connection error says nothing about the file, which stays pending.
+        if (isConnectionError(getErrorCode(error))) unreachableShareIds.add(file.shareId);
         else results.set(id, null);
       } finally {
         this.requestControllers.delete(controller);

@@ -1,4 +1,4 @@
-import { selectShareStatus } from '../../db/queries/remoteFiles';
+import { selectShareStatus } from '../../db/queries/servers';
 import { SmbError } from '../../lib/errors/smbError';
 import { getFileVersionKey } from '../../lib/media/fileVersion';
 import type { RemoteFile } from '../../lib/media/types';

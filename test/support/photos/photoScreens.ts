@@ -1,14 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { navigationRef } from '../../../src/navigation/navigationRef';
 
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-export async function openPhotosTab(): Promise<void> {
-  fireEvent.press(await screen.findByRole('tab', { name: 'Photos' }));
-}
-
 export function getCurrentRoute(): { name: string; params?: object } | undefined {
   return navigationRef.getCurrentRoute();
 }

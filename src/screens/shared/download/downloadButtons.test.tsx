@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { pressButton } from '../../../../test/support/connectFlow';
 import { createDownloadTest } from '../../../../test/support/createDownloadTest';
 import { buildVideoAtPath } from '../../../../test/support/downloads';
 import { renderWithServices } from '../../../../test/support/renderApp';
+import { pressButton } from '../../../../test/support/screenActions';
 import { MEBIBYTE } from '../../../../test/support/units';
 import { DownloadButton } from './DownloadButton';
 import { SeasonDownloadButton } from './SeasonDownloadButton';

@@ -1,4 +1,4 @@
-import type { SharePath } from '../media/types';
+import type { SharePath } from './types';
 
 export function isSameFile(left: SharePath, right: SharePath): boolean {
   return left.shareId === right.shareId && left.path === right.path;

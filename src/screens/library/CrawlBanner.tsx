@@ -17,7 +17,8 @@ export function CrawlBanner(): ReactElement | null {
     crawls.reduce((sum, crawl) => sum + crawl[key], 0);
   const counts = joinDetails([
     formatCount(sumCounts('videoCount'), 'video'),
-    formatCount(sumCounts('photoCount'), 'photo'),
+    // The count includes artwork, which is told from photos only after the listing.
+    formatCount(sumCounts('photoCount'), 'image'),
   ]);
   return (
     <View accessible role="progressbar" aria-label={`Indexing, ${counts}`} style={styles.banner}>

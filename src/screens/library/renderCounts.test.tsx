@@ -57,7 +57,7 @@ it('re-renders only the banner on crawl progress', async () => {
   reportProgress(1200);
   expect(Text.mock.calls.map(([{ children }]) => children)).toEqual([
     'Indexing',
-    '1,200 videos · 0 photos',
+    '1,200 videos · 0 images',
   ]);
 });
 

@@ -1,9 +1,6 @@
 import { SmbError } from '../../src/lib/errors/smbError';
-import {
-  DEFAULT_SMB_PORT,
-  type DiscoveredServer,
-  type SmbCredentials,
-} from '../../src/platform/smb';
+import { DEFAULT_SMB_PORT } from '../../src/lib/servers/address';
+import type { DiscoveredServer, SmbCredentials } from '../../src/platform/smb';
 import { TEST_LOGIN } from '../testLogin';
 import { FakeShare, type FakeFileList } from './fakeShare';
 

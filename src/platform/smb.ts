@@ -1,6 +1,5 @@
 import type { SmbErrorCode } from '../lib/errors/smbError';
 
-export const DEFAULT_SMB_PORT = 445;
 export const LIST_PAGE_SIZE = 500;
 
 export type SmbCredentials =

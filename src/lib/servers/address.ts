@@ -1,4 +1,4 @@
-const DEFAULT_PORT = 445;
+export const DEFAULT_SMB_PORT = 445;
 const MAX_PORT = 65_535;
 const MAX_ADDRESS_LENGTH = 2048;
 const HOST_NAME_PATTERN = /^[^\s!"#$%&'()*+,/:;<=>?@[\\\]^`{|}~]{1,253}$/;
@@ -54,7 +54,7 @@ export function parseServerAddress(input: string): AddressResult {
   const { host, portText } = splitHostAndPort(authority.slice(userEndIndex + 1).normalize('NFKC'));
 
   if (!isValidHost(host)) return { error: 'That does not look like a server name or IP address.' };
-  const port = portText === undefined ? DEFAULT_PORT : Number(portText);
+  const port = portText === undefined ? DEFAULT_SMB_PORT : Number(portText);
   if (!Number.isInteger(port) || port < 1 || port > MAX_PORT) {
     return { error: `The port must be a number from 1 to ${MAX_PORT}.` };
   }
@@ -76,6 +76,6 @@ export function isSameShareName(first: string, second: string): boolean {
 
 /** The inverse of `parseServerAddress` for host and port; the default port is left out. */
 export function formatServerAddress({ host, port }: Pick<ServerAddress, 'host' | 'port'>): string {
-  if (port === DEFAULT_PORT) return host;
+  if (port === DEFAULT_SMB_PORT) return host;
   return host.includes(':') ? `[${host}]:${port}` : `${host}:${port}`;
 }

@@ -1,6 +1,7 @@
 import { listSubnetHosts } from '../../lib/servers/subnet';
 import type { ServiceAdapters } from '../../platform/adapters';
-import { DEFAULT_SMB_PORT, type DiscoveryEvent, type SmbClient } from '../../platform/smb';
+import { DEFAULT_SMB_PORT } from '../../lib/servers/address';
+import type { DiscoveryEvent, SmbClient } from '../../platform/smb';
 
 const PROBE_CONCURRENCY = 32;
 const PROBE_TIMEOUT_MS = 700;

@@ -42,7 +42,7 @@ export interface ServerService extends BackgroundService {
   checkServer(serverId: number): Promise<boolean>;
 
   /** Verifies a login and saves nothing. Pass the result to `addServer` or `discardLogin`. */
-  logIn(request: LoginRequest, signal?: AbortSignal): Promise<Login>;
+  logIn(request: LoginRequest): Promise<Login>;
   discardLogin(login: Login): Promise<void>;
   /** `target` is a login that is not saved yet, or the ID of a saved server. */
   listAvailableShares(target: Login | number): Promise<AvailableShare[]>;
@@ -109,10 +109,8 @@ export function createServerService(dependencies: ServerDependencies): ServerSer
       : operation(target.sessionId);
   }
 
-  async function logIn(request: LoginRequest, signal?: AbortSignal): Promise<Login> {
-    const sessionId = await smb.connect(request.host, request.port, request.credentials, {
-      signal,
-    });
+  async function logIn(request: LoginRequest): Promise<Login> {
+    const sessionId = await smb.connect(request.host, request.port, request.credentials);
     return { ...request, sessionId };
   }
 
